@@ -1,0 +1,41 @@
+import { tzOffset } from '@date-fns/tz';
+import findTimeZone from '@photostructure/tz-lookup';
+import { type Coordinate, offsetCoordinate } from '@/lib/geo/coordinate';
+
+/** The bundled zone map is only this accurate at borders. */
+const BORDER_TOLERANCE_M = 15_000;
+const PROBE_DIRECTIONS = [
+  [1, 0],
+  [-1, 0],
+  [0, 1],
+  [0, -1],
+] as const;
+
+/** Minutes east of UTC. Slow on Hermes: never call it per row of a long list. */
+export function getUtcOffsetMin(timeZone: string, time: number): number {
+  return tzOffset(timeZone, new Date(time));
+}
+
+/**
+ * The IANA zone at `coordinate`. The device's zone may be stale after a flight, but it wins near
+ * a border, where the bundled map is the less reliable of the two.
+ */
+export function resolveTimeZone(
+  coordinate: Coordinate,
+  deviceTimeZone: string,
+  time: number,
+): string {
+  const mappedZone = findTimeZone(coordinate.lat, coordinate.lon);
+  if (mappedZone === deviceTimeZone) return mappedZone;
+  const deviceOffsetMin = getUtcOffsetMin(deviceTimeZone, time);
+  const nearbyZones = PROBE_DIRECTIONS.map(([east, north]) => {
+    const probe = offsetCoordinate(
+      coordinate,
+      east * BORDER_TOLERANCE_M,
+      north * BORDER_TOLERANCE_M,
+    );
+    return findTimeZone(Math.max(-90, Math.min(90, probe.lat)), probe.lon);
+  });
+  const matchesDevice = (zone: string): boolean => getUtcOffsetMin(zone, time) === deviceOffsetMin;
+  return [...new Set([mappedZone, ...nearbyZones])].find(matchesDevice) ?? mappedZone;
+}
