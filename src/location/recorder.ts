@@ -1,0 +1,130 @@
+import { Mutex } from 'async-mutex';
+import type { Database } from '@/db/database';
+import { type DetectorProgress, getDetectorProgress } from '@/db/repositories/detector-state';
+import { getSettings, updateSettings } from '@/db/repositories/settings';
+import { createEmitter, type Unsubscribe } from '@/lib/async/emitter';
+import { changeTrack } from '@/lib/detection/detect-visits';
+import { CLOCK_TOLERANCE_MS } from '@/lib/detection/sample-filter';
+import { interruptTrack } from '@/lib/detection/segmenter';
+import { EXIT_RADIUS_M } from '@/lib/detection/thresholds';
+import { getDistanceM } from '@/lib/geo/coordinate';
+import type { Clock } from '@/lib/interfaces/clock';
+import type { LocationSource } from '@/lib/interfaces/location-source';
+import {
+  getAccessStatus,
+  isRecording,
+  type RecordingStatus,
+} from '@/lib/recording/recording-status';
+import { drainQueue } from './drain-queue';
+import { commitDetection, runDetection } from './run-detection';
+
+export interface Recorder {
+  /** Stores queued samples and detects up to now. A failure becomes the status; it never rejects. */
+  processQueue(): Promise<void>;
+  /** Also starts or stops the source as the status requires. Not for a headless task. */
+  refresh(): Promise<void>;
+  /** Takes a fix, and wakes the source if the user left without the motion detector noticing. */
+  checkForMissedDeparture(): Promise<void>;
+  setPaused(isPaused: boolean): Promise<void>;
+  /** Runs `callback` while no detection is in progress, for work that changes its stored state. */
+  runExclusive<T>(callback: () => Promise<T>): Promise<T>;
+  getStatus: () => RecordingStatus;
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
+export function createRecorder(database: Database, source: LocationSource, clock: Clock): Recorder {
+  const mutex = new Mutex();
+  const statusChanges = createEmitter();
+  let status: RecordingStatus = 'starting';
+
+  async function runStep(step: () => Promise<RecordingStatus>): Promise<void> {
+    await mutex.runExclusive(async () => {
+      const previousStatus = status;
+      // The queue still holds whatever failed to save, so the next run repeats the work.
+      status = await step().catch(() => 'saveFailed' as const);
+      if (status !== previousStatus) statusChanges.emit();
+    });
+  }
+
+  const recordSamples = (): Promise<RecordingStatus> =>
+    recordQueuedSamples(database, source, clock, isRecording(status));
+  const processQueue = (): Promise<void> => runStep(recordSamples);
+  const refresh = (): Promise<void> =>
+    runStep(async () => {
+      const nextStatus = await recordSamples();
+      await applyStatusToSource(database, source, nextStatus);
+      return nextStatus;
+    });
+
+  return {
+    processQueue,
+    refresh,
+    async checkForMissedDeparture() {
+      const { stay } = (await getDetectorProgress(database)).state.track;
+      if (stay === null || !isRecording(status)) return;
+      const position = await source.requestPosition();
+      if (position !== null && getDistanceM(stay.center, position) > EXIT_RADIUS_M)
+        await source.resumeTracking();
+      await processQueue();
+    },
+    async setPaused(isRecordingPaused) {
+      await database.runTransaction(transaction =>
+        updateSettings(transaction, { isRecordingPaused }),
+      );
+      await refresh();
+    },
+    runExclusive: callback => mutex.runExclusive(callback),
+    getStatus: () => status,
+    subscribe: statusChanges.subscribe,
+  };
+}
+
+async function recordQueuedSamples(
+  database: Database,
+  source: LocationSource,
+  clock: Clock,
+  wasRecording: boolean,
+): Promise<RecordingStatus> {
+  const { isRecordingPaused } = await getSettings(database);
+  const status = getAccessStatus(await source.getAccess(), isRecordingPaused);
+  const storedProgress = await getDetectorProgress(database);
+  const now = clock.getTime();
+  // Queued samples would look like they come from the future, so they wait for a correct clock.
+  if (now + CLOCK_TOLERANCE_MS < storedProgress.state.newestSampleAt) {
+    return isRecording(status) ? 'clockBehind' : status;
+  }
+
+  await drainQueue(database, source, clock);
+  // If access was lost while the app was not running, the time of the loss is unknown.
+  const recordedUntil = isRecording(status) || wasRecording ? now : 0;
+  const progress = await runDetection(database, clock, storedProgress, recordedUntil);
+  if (!isRecording(status)) await interruptDetection(database, clock, progress, recordedUntil);
+  return status;
+}
+
+async function interruptDetection(
+  database: Database,
+  clock: Clock,
+  progress: DetectorProgress,
+  time: number,
+): Promise<void> {
+  if (progress.state.track.lastSample === null) return;
+  const result = changeTrack(progress.state, (track, events) => {
+    track.heldSamples = [];
+    interruptTrack(track, time, events);
+  });
+  await commitDetection(database, clock, progress, result);
+}
+
+/** Without permission the source keeps running, so that it resumes when permission returns. */
+async function applyStatusToSource(
+  database: Database,
+  source: LocationSource,
+  status: RecordingStatus,
+): Promise<void> {
+  if (status === 'paused') await source.stop();
+  if (!isRecording(status)) return;
+  // Only a fresh start reports the current position, which the detector needs after a break.
+  if ((await getDetectorProgress(database)).state.track.lastSample === null) await source.stop();
+  await source.start();
+}

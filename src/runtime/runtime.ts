@@ -1,0 +1,37 @@
+import type { i18n as I18n } from 'i18next';
+import { openDatabase } from '@/db/open-database';
+import type { Dependencies } from '@/lib/interfaces/dependencies';
+import { createServices, type Services } from './services';
+
+/** One per process: the screens and Android's headless tasks share its database connection. */
+export interface Runtime {
+  dependencies: Dependencies;
+  i18n: I18n;
+  /** Opens the database on first use. After a rejection, the next call tries again. */
+  getServices(): Promise<Services>;
+}
+
+export function createRuntime(dependencies: Dependencies, i18n: I18n): Runtime {
+  let services: Promise<Services> | null = null;
+  return {
+    dependencies,
+    i18n,
+    getServices() {
+      services ??= openServices(dependencies).catch((error: unknown) => {
+        services = null;
+        throw error;
+      });
+      return services;
+    },
+  };
+}
+
+async function openServices(dependencies: Dependencies): Promise<Services> {
+  const driver = await dependencies.openSqlDriver();
+  try {
+    return createServices(await openDatabase(driver), dependencies);
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+}
