@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { FLOATING_SHADOW, mergeClasses, useUiPlatform } from './theme';
+
+interface GlassSurfaceProps extends ViewProps {
+  radius?: number;
+}
+
+/** A floating surface: the system's glass where it exists, else a nearly opaque card. */
+export function GlassSurface({
+  radius = 32,
+  className,
+  style,
+  children,
+  ...props
+}: GlassSurfaceProps): ReactElement {
+  const { GlassView } = useUiPlatform();
+  return (
+    <View
+      className={mergeClasses(
+        GlassView === null && 'border border-border bg-card/[0.97]',
+        className,
+      )}
+      style={[FLOATING_SHADOW, { borderRadius: radius }, style]}
+      {...props}
+    >
+      {GlassView && <GlassView style={[StyleSheet.absoluteFill, { borderRadius: radius }]} />}
+      {children}
+    </View>
+  );
+}

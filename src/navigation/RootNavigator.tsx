@@ -1,0 +1,21 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { PortalHost } from '@rn-primitives/portal';
+import type { ReactElement } from 'react';
+import { useThemeColors } from '@/components/ui/theme';
+import { useLifecycle } from '@/hooks/use-startup';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { Stack } from './stack';
+
+export function RootNavigator(): ReactElement {
+  const { background, card, primary, border, foreground } = useThemeColors();
+  const colors = { ...DefaultTheme.colors, background, card, primary, border, text: foreground };
+  useLifecycle();
+  return (
+    <NavigationContainer theme={{ ...DefaultTheme, colors }} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+      </Stack.Navigator>
+      <PortalHost />
+    </NavigationContainer>
+  );
+}
