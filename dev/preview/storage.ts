@@ -1,0 +1,63 @@
+import { del, get, set } from 'idb-keyval';
+import type { Database as SqlJsDatabase } from 'sql.js';
+import type { Coordinate } from '@/lib/geo/coordinate';
+import type { SqlDriver } from '@/lib/interfaces/sql-driver';
+import { MIGRATIONS } from '@/db/migrations.generated';
+import type { FakeDependencies } from '../fakes/dependencies';
+import { createSqlJsDriver } from '../fakes/sql-driver';
+
+const STORAGE_KEY = 'roamleaf-preview';
+const SAVE_DELAY_MS = 400;
+
+/** The simulated phone, kept in IndexedDB so that a reload loses nothing. */
+export interface SavedPhone {
+  schema: string;
+  database: Uint8Array;
+  time: number;
+  timeZone: string;
+  position: Coordinate;
+}
+
+export async function loadSavedPhone(): Promise<SavedPhone | undefined> {
+  const saved = await get<SavedPhone>(STORAGE_KEY);
+  return saved?.schema === JSON.stringify(MIGRATIONS) ? saved : undefined;
+}
+
+export async function deleteSavedPhone(): Promise<void> {
+  localStorage.clear();
+  await del(STORAGE_KEY);
+}
+
+/** A driver that saves the phone shortly after each commit. */
+export function createSavingDriver(
+  connection: SqlJsDatabase,
+  { clock, locationSource }: FakeDependencies,
+): SqlDriver {
+  const driver = createSqlJsDriver(connection);
+  let saveTimer: number | undefined;
+
+  function savePhone(): void {
+    // `export` reopens the connection, which resets its pragmas.
+    const database = connection.export();
+    connection.run('pragma foreign_keys = on');
+    const { lat, lon } = locationSource.getPosition();
+    const phone: SavedPhone = {
+      schema: JSON.stringify(MIGRATIONS),
+      database,
+      time: clock.getTime(),
+      timeZone: clock.getTimeZone(),
+      position: { lat, lon },
+    };
+    void set(STORAGE_KEY, phone);
+  }
+
+  return {
+    ...driver,
+    executeStatement(sql, params) {
+      if (sql.startsWith('begin')) clearTimeout(saveTimer);
+      if (sql === 'commit' || sql === 'rollback')
+        saveTimer = window.setTimeout(savePhone, SAVE_DELAY_MS);
+      return driver.executeStatement(sql, params);
+    },
+  };
+}
