@@ -1,0 +1,27 @@
+import { mkdir } from '@dr.pogodin/react-native-fs';
+import { open } from '@op-engineering/op-sqlite';
+import { openSqlDriver } from '@/adapters/storage/sql-driver';
+
+jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn() }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  LibraryDirectoryPath: '/Library',
+  mkdir: jest.fn(),
+}));
+
+beforeEach(() => {
+  open.mockReturnValue({
+    executeRaw: async () => ({ rawRows: [[1]], columnNames: ['a'], rowsAffected: 0 }),
+  });
+});
+
+it('returns rows as arrays', async () => {
+  expect(await (await openSqlDriver()).executeStatement('select 1', [])).toEqual([[1]]);
+});
+
+it('opens the database in a directory that is excluded from backups', async () => {
+  await openSqlDriver();
+
+  expect(mkdir).toHaveBeenLastCalledWith(open.mock.lastCall[0].location, {
+    NSURLIsExcludedFromBackupKey: true,
+  });
+});
