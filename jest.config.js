@@ -10,6 +10,8 @@ const ES_MODULE_PACKAGES = [
   'lucide-react-native',
   'standard-navigation',
   'uuid',
+  '@bacons/text-decoder',
+  '@streamparser',
   'victory-(?!vendor)',
 ];
 

@@ -10,15 +10,29 @@ import {
   createFakeWeatherSource,
   type FakeConnectivity,
 } from './lookups';
+import { createEditingFakes, type EditingFakes } from './editing';
+import { createExplorerFakes, type ExplorerFakes } from './explorer';
+import { createHealthFakes, type HealthFakes } from './health';
+import { createJournalFakes, type JournalFakes } from './journal';
+import { createCalendarFakes, type CalendarFakes } from './calendar';
+import { createWidgetsFakes, type WidgetsFakes } from './widgets';
+import { createStorageFakes, type StorageFakes } from './storage';
 import { createSqlJsDriver } from './sql-driver';
 
 /** The dependencies, with the controls of each fake. */
-export interface FakeDependencies extends Dependencies {
-  clock: FakeClock;
-  locationSource: FakeLocationSource;
-  connectivity: FakeConnectivity;
-  shell: FakeShell;
-}
+export type FakeDependencies = Dependencies &
+  EditingFakes &
+  ExplorerFakes &
+  HealthFakes &
+  JournalFakes &
+  CalendarFakes &
+  WidgetsFakes &
+  StorageFakes & {
+    clock: FakeClock;
+    locationSource: FakeLocationSource;
+    connectivity: FakeConnectivity;
+    shell: FakeShell;
+  };
 
 export interface FakeOptions {
   connection: SqlJsDatabase;
@@ -36,6 +50,7 @@ export function createFakeDependencies({
 }: FakeOptions): FakeDependencies {
   const clock = createFakeClock(time, timeZone);
   const connectivity = createFakeConnectivity();
+  const context = { connection, clock, connectivity };
   return {
     openSqlDriver: async () => createSqlJsDriver(connection),
     clock,
@@ -48,5 +63,12 @@ export function createFakeDependencies({
     shell: createFakeShell(),
     uiPlatform: { playHaptic() {}, GlassView: null },
     MapView: null,
+    ...createEditingFakes(context),
+    ...createExplorerFakes(context),
+    ...createHealthFakes(context),
+    ...createJournalFakes(context),
+    ...createCalendarFakes(context),
+    ...createWidgetsFakes(context),
+    ...createStorageFakes(context),
   };
 }

@@ -6,10 +6,26 @@ import { DEMO_TIME_ZONE, PLACES } from '../demo/places';
 import { createFakeDependencies, type FakeDependencies } from '../fakes/dependencies';
 import { METRIC_LOCALE, US_LOCALE } from '../fakes/device';
 import { createFakeGeocoder, FAKE_ADDRESS, replyIfOnline } from '../fakes/lookups';
+import { setUpEditing } from './features/editing';
+import { setUpExplorer } from './features/explorer';
+import { setUpHealth } from './features/health';
+import { setUpJournal } from './features/journal';
+import { setUpCalendar } from './features/calendar';
+import { setUpWidgets } from './features/widgets';
+import { setUpStorage } from './features/storage';
 import { CanvasMapView } from './map/CanvasMapView';
 import { createSavingDriver, loadSavedPhone } from './storage';
 
 const TICK_MS = 250;
+const FEATURE_SETUPS = [
+  setUpStorage,
+  setUpEditing,
+  setUpExplorer,
+  setUpHealth,
+  setUpJournal,
+  setUpCalendar,
+  setUpWidgets,
+];
 
 /** Builds the simulated phone that the address's query parameters describe. */
 export async function createPreviewPhone(parameters: URLSearchParams): Promise<FakeDependencies> {
@@ -32,6 +48,10 @@ export async function createPreviewPhone(parameters: URLSearchParams): Promise<F
       setItem: async (key, value) => localStorage.setItem(key, value),
       removeItem: async key => localStorage.removeItem(key),
     };
+  }
+  const demoScenario = saved === undefined ? 'newDemo' : 'savedDemo';
+  for (const setUpFeature of FEATURE_SETUPS) {
+    await setUpFeature({ phone, parameters, scenario: isEmpty ? 'empty' : demoScenario });
   }
   if (parameters.has('onboarded'))
     await phone.preferences.setItem('hasCompletedOnboarding', 'true');

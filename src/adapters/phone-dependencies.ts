@@ -7,6 +7,13 @@ import { systemClock } from './device/clock';
 import { getDeviceLocale } from './device/locale';
 import { appShell } from './device/shell';
 import { uiPlatform } from './device/ui-platform';
+import { createEditingAdapters } from './editing';
+import { createExplorerAdapters } from './explorer';
+import { createHealthAdapters } from './health';
+import { createJournalAdapters } from './journal';
+import { createCalendarAdapters } from './calendar';
+import { createWidgetsAdapters } from './widgets';
+import { createStorageAdapters } from './storage';
 import { createLocationSource } from './location/location-source';
 import { createConnectivity } from './lookups/connectivity';
 import { createGeocoder } from './lookups/geocoder';
@@ -33,5 +40,12 @@ export function createPhoneDependencies(t: TFunction): Dependencies {
     shell: appShell,
     uiPlatform,
     MapView: mapKey ? GoogleMapView : null,
+    ...createEditingAdapters(t),
+    ...createExplorerAdapters(t),
+    ...createHealthAdapters(t),
+    ...createJournalAdapters(t),
+    ...createCalendarAdapters(t),
+    ...createWidgetsAdapters(t),
+    ...createStorageAdapters(t),
   };
 }

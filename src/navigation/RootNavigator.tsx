@@ -4,6 +4,14 @@ import type { ReactElement } from 'react';
 import { useThemeColors } from '@/components/ui/theme';
 import { useLifecycle } from '@/hooks/use-startup';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { editingRoutes } from './editing-routes';
+import { importRoutes } from './import-routes';
+import { insightsRoutes } from './insights-routes';
+import { journalRoutes } from './journal-routes';
+import { libraryRoutes } from './library-routes';
+import { settingsRoutes } from './settings-routes';
+import { storageRoutes } from './storage-routes';
+import { widgetsRoutes } from './widgets-routes';
 import { Stack } from './stack';
 
 export function RootNavigator(): ReactElement {
@@ -14,6 +22,14 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={{ ...DefaultTheme, colors }} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeScreen} />
+        {editingRoutes}
+        {libraryRoutes}
+        {insightsRoutes}
+        {journalRoutes}
+        {settingsRoutes}
+        {widgetsRoutes}
+        {storageRoutes}
+        {importRoutes}
       </Stack.Navigator>
       <PortalHost />
     </NavigationContainer>

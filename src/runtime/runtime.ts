@@ -17,7 +17,7 @@ export function createRuntime(dependencies: Dependencies, i18n: I18n): Runtime {
     dependencies,
     i18n,
     getServices() {
-      services ??= openServices(dependencies).catch((error: unknown) => {
+      services ??= openServices(dependencies, i18n).catch((error: unknown) => {
         services = null;
         throw error;
       });
@@ -26,10 +26,10 @@ export function createRuntime(dependencies: Dependencies, i18n: I18n): Runtime {
   };
 }
 
-async function openServices(dependencies: Dependencies): Promise<Services> {
+async function openServices(dependencies: Dependencies, i18n: I18n): Promise<Services> {
   const driver = await dependencies.openSqlDriver();
   try {
-    return createServices(await openDatabase(driver), dependencies);
+    return createServices(await openDatabase(driver), dependencies, i18n.t);
   } catch (error) {
     await driver.close();
     throw error;

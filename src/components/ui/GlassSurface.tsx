@@ -6,7 +6,7 @@ interface GlassSurfaceProps extends ViewProps {
   radius?: number;
 }
 
-/** A floating surface: the system's glass where it exists, else a nearly opaque card. */
+/** A floating surface: the system's glass where it exists, else a card. */
 export function GlassSurface({
   radius = 32,
   className,
@@ -18,7 +18,7 @@ export function GlassSurface({
   return (
     <View
       className={mergeClasses(
-        GlassView === null && 'border border-border bg-card/[0.97]',
+        GlassView === null && 'border border-border bg-card',
         className,
       )}
       style={[FLOATING_SHADOW, { borderRadius: radius }, style]}

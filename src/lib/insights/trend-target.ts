@@ -1,0 +1,8 @@
+export const TREND_SCALES = ['day', 'week', 'month', 'year'] as const;
+export type TrendScale = (typeof TREND_SCALES)[number];
+
+/** What a trend is about. A transport tag counts trips; everything else counts visits. */
+export interface TrendTarget {
+  metric: 'activity' | 'place' | 'tag';
+  id: string;
+}

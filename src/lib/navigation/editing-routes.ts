@@ -1,0 +1,4 @@
+export type EditingRouteParams = {
+  VisitDetail: { visitId: string };
+  TripDetail: { tripId: string };
+};

@@ -1,0 +1,3 @@
+export type JournalRouteParams = {
+  TravelogueEditor: { travelogueId: string };
+};

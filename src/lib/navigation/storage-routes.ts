@@ -1,0 +1,4 @@
+export type StorageRouteParams = {
+  Storage: undefined;
+  BundleImport: { path: string };
+};

@@ -1,0 +1,4 @@
+export type WidgetsRouteParams = {
+  Widgets: undefined;
+  Shortcuts: undefined;
+};

@@ -1,0 +1,3 @@
+import { Stack } from './stack';
+
+export const importRoutes = <Stack.Group>{null}</Stack.Group>;
