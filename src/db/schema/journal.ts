@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { check, index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { MAXIMUM_TRAVELOGUE_TITLE_LENGTH } from '@/lib/labels/limits';
 import { hasLengthBetween, isOneOf } from './constraints';
 import { visits } from './history';
@@ -36,9 +36,12 @@ export const travelogueBlocks = sqliteTable(
       .references(() => travelogues.id, { onDelete: 'cascade' }),
     order: integer('position').notNull(),
     type: text('type', { enum: BLOCK_TYPES }).notNull(),
+    /** The story of a text block, or the caption of a photo. */
     text: text('text'),
     /** Relative to the photo directory. */
     photoUri: text('photo_uri'),
+    /** Width divided by height, so that a photo has its size before it has loaded. */
+    photoAspectRatio: real('photo_aspect_ratio'),
     visitId: text('visit_id').references(() => visits.id, { onDelete: 'set null' }),
   },
   table => [
