@@ -144,6 +144,7 @@ CREATE TABLE `travelogue_blocks` (
 	`type` text NOT NULL,
 	`text` text,
 	`photo_uri` text,
+	`photo_aspect_ratio` real,
 	`visit_id` text,
 	FOREIGN KEY (`travelogue_id`) REFERENCES `travelogues`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`visit_id`) REFERENCES `visits`(`id`) ON UPDATE no action ON DELETE set null,
