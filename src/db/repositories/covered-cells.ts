@@ -1,4 +1,4 @@
-import { inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../database';
 import { coveredCells } from '../schema';
 
@@ -29,7 +29,27 @@ export async function refreshCells(database: Queryable, cellIds: string[]): Prom
           select start_at from visits where place_id = places.id and deleted = 0 order by start_at limit 1
         ) as start_at from places where cell_id = ${cellId}
         union all
-        select start_at from trip_cells join trips on trips.id = trip_id where cell_id = ${cellId}
+        select min(start_at) from trip_cells where cell_id = ${cellId}
       ) having min(start_at) is not null`);
   }
+}
+
+/**
+ * Updates `cellIds` after a visit or trip that covered them at `time` was removed or moved. A cell
+ * with an earlier first visit is unaffected, so most edits recompute nothing.
+ */
+export async function uncoverCells(
+  database: Queryable,
+  cellIds: string[],
+  time: number,
+): Promise<void> {
+  if (cellIds.length === 0) return;
+  const staleCells = await database
+    .select({ cellId: coveredCells.cellId })
+    .from(coveredCells)
+    .where(and(inArray(coveredCells.cellId, cellIds), eq(coveredCells.firstVisit, time)));
+  await refreshCells(
+    database,
+    staleCells.map(cell => cell.cellId),
+  );
 }

@@ -144,6 +144,8 @@ export const trips = sqliteTable(
     transportTagId: text('transport_tag_id')
       .notNull()
       .references(() => tags.id),
+    /** True once the user has set the transport, so a choice on an earlier trip no longer replaces it. */
+    isTransportChosen: integer('is_transport_chosen', { mode: 'boolean' }).notNull().default(false),
     /** What the speed indicated; the trip returns to it when its custom tag is deleted. */
     automaticTransport: text('automatic_transport', { enum: AUTOMATIC_TRANSPORTS }).notNull(),
     /** See `encodePath`. */
@@ -191,10 +193,12 @@ export const tripCells = sqliteTable(
       .notNull()
       .references(() => trips.id, { onDelete: 'cascade' }),
     cellId: text('cell_id').notNull(),
+    /** A copy of the trip's start, so that the first trip in a cell is one index look-up. */
+    start: integer('start_at').notNull(),
   },
   table => [
     primaryKey({ columns: [table.tripId, table.cellId] }),
-    index('trip_cells_cell').on(table.cellId),
+    index('trip_cells_cell').on(table.cellId, table.start),
   ],
 );
 
