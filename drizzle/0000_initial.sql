@@ -60,11 +60,12 @@ CREATE TABLE `transport_rules` (
 CREATE TABLE `trip_cells` (
 	`trip_id` text NOT NULL,
 	`cell_id` text NOT NULL,
+	`start_at` integer NOT NULL,
 	PRIMARY KEY(`trip_id`, `cell_id`),
 	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `trip_cells_cell` ON `trip_cells` (`cell_id`);--> statement-breakpoint
+CREATE INDEX `trip_cells_cell` ON `trip_cells` (`cell_id`,`start_at`);--> statement-breakpoint
 CREATE TABLE `trips` (
 	`id` text PRIMARY KEY NOT NULL,
 	`start_at` integer NOT NULL,
@@ -75,6 +76,7 @@ CREATE TABLE `trips` (
 	`to_visit_id` text,
 	`distance_m` integer NOT NULL,
 	`transport_tag_id` text NOT NULL,
+	`is_transport_chosen` integer DEFAULT false NOT NULL,
 	`automatic_transport` text NOT NULL,
 	`path_json` text NOT NULL,
 	FOREIGN KEY (`from_visit_id`) REFERENCES `visits`(`id`) ON UPDATE no action ON DELETE no action,
