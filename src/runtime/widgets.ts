@@ -1,7 +1,17 @@
+import { shortcutCommands, widgetConfigs } from '@/db/schema';
 import type { FeatureContext, FeatureLifecycle } from './feature';
 
-export type WidgetsFeature = FeatureLifecycle;
+export interface WidgetsFeature extends FeatureLifecycle {
+  /** Erases the widget configurations and the shortcut commands. */
+  clear(): Promise<void>;
+}
 
-export function createWidgetsFeature(_context: FeatureContext): WidgetsFeature {
-  return {};
+export function createWidgetsFeature({ database }: FeatureContext): WidgetsFeature {
+  return {
+    clear: () =>
+      database.runTransaction(async transaction => {
+        await transaction.delete(widgetConfigs);
+        await transaction.delete(shortcutCommands);
+      }),
+  };
 }
