@@ -222,6 +222,13 @@ CREATE TABLE `settings` (
 	CONSTRAINT "settings_storage_mode" CHECK("settings"."storage_mode" in ('local', 'cloud'))
 );
 --> statement-breakpoint
+CREATE TABLE `shortcut_commands` (
+	`id` text PRIMARY KEY NOT NULL,
+	`action` text NOT NULL,
+	`timestamp` integer NOT NULL,
+	`outcome` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `widget_configs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`metric` text NOT NULL,

@@ -36,6 +36,7 @@ export const MIGRATIONS: string[][] = [
     "CREATE UNIQUE INDEX `location_samples_uuid_unique` ON `location_samples` (`uuid`);",
     "CREATE INDEX `location_samples_ts` ON `location_samples` (`ts`);",
     "CREATE TABLE `settings` (\n\t`id` integer PRIMARY KEY NOT NULL,\n\t`storage_mode` text DEFAULT 'local' NOT NULL,\n\t`calendar_sync` integer DEFAULT false NOT NULL,\n\t`calendar_id` text,\n\t`health_sync` integer DEFAULT false NOT NULL,\n\t`last_score_table_at` integer,\n\t`is_recording_paused` integer DEFAULT false NOT NULL,\n\t`name_lookup` integer DEFAULT true NOT NULL,\n\t`weather_lookup` integer DEFAULT true NOT NULL,\n\t`distance_unit` text,\n\t`temperature_unit` text,\n\tCONSTRAINT \"settings_single_row\" CHECK(\"settings\".\"id\" = 1),\n\tCONSTRAINT \"settings_storage_mode\" CHECK(\"settings\".\"storage_mode\" in ('local', 'cloud'))\n);",
+    "CREATE TABLE `shortcut_commands` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`action` text NOT NULL,\n\t`timestamp` integer NOT NULL,\n\t`outcome` text NOT NULL\n);",
     "CREATE TABLE `widget_configs` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`metric` text NOT NULL,\n\t`target_id` text NOT NULL,\n\t`range` text NOT NULL,\n\tCONSTRAINT \"widget_configs_metric\" CHECK(\"widget_configs\".\"metric\" in ('activity', 'place', 'tag')),\n\tCONSTRAINT \"widget_configs_range\" CHECK(\"widget_configs\".\"range\" in ('day', 'week', 'month', 'year'))\n);"
   ]
 ];
