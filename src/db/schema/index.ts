@@ -1,3 +1,4 @@
+export * from './calendar';
 export * from './health';
 export * from './history';
 export * from './journal';
