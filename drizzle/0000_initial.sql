@@ -1,3 +1,23 @@
+CREATE TABLE `calendar_changes` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`visit_id` text NOT NULL,
+	`retry_at` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `calendar_events` (
+	`visit_id` text PRIMARY KEY NOT NULL,
+	`event_id` text,
+	`start_at` integer NOT NULL,
+	`end_at` integer NOT NULL,
+	`signature` text
+);
+--> statement-breakpoint
+CREATE TABLE `calendar_periods` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`start_at` integer NOT NULL,
+	`end_at` integer
+);
+--> statement-breakpoint
 CREATE TABLE `health_days` (
 	`date` text PRIMARY KEY NOT NULL,
 	`steps` integer,
@@ -211,6 +231,7 @@ CREATE TABLE `settings` (
 	`storage_mode` text DEFAULT 'local' NOT NULL,
 	`calendar_sync` integer DEFAULT false NOT NULL,
 	`calendar_id` text,
+	`calendar_notice` text,
 	`health_sync` integer DEFAULT false NOT NULL,
 	`last_score_table_at` integer,
 	`is_recording_paused` integer DEFAULT false NOT NULL,
