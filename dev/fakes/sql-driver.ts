@@ -17,3 +17,10 @@ export function createSqlJsDriver(connection: SqlJsDatabase): SqlDriver {
     async close() {},
   };
 }
+
+/** The bytes of the database file. Call it outside a transaction: sql.js reopens the connection. */
+export function exportConnection(connection: SqlJsDatabase): Uint8Array {
+  const bytes = connection.export();
+  connection.run('pragma foreign_keys = on');
+  return bytes;
+}

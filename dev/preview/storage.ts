@@ -1,12 +1,13 @@
-import { del, get, set } from 'idb-keyval';
+import { delMany, get, set } from 'idb-keyval';
 import type { Database as SqlJsDatabase } from 'sql.js';
 import type { Coordinate } from '@/lib/geo/coordinate';
 import type { SqlDriver } from '@/lib/interfaces/sql-driver';
 import { MIGRATIONS } from '@/db/migrations.generated';
 import type { FakeDependencies } from '../fakes/dependencies';
-import { createSqlJsDriver } from '../fakes/sql-driver';
+import { createSqlJsDriver, exportConnection } from '../fakes/sql-driver';
 
 const STORAGE_KEY = 'roamleaf-preview';
+const FILES_KEY = 'roamleaf-preview-files';
 const SAVE_DELAY_MS = 400;
 
 /** The simulated phone, kept in IndexedDB so that a reload loses nothing. */
@@ -25,7 +26,22 @@ export async function loadSavedPhone(): Promise<SavedPhone | undefined> {
 
 export async function deleteSavedPhone(): Promise<void> {
   localStorage.clear();
-  await del(STORAGE_KEY);
+  await delMany([STORAGE_KEY, FILES_KEY]);
+}
+
+type SavedFiles = [path: string, bytes: Uint8Array][];
+
+export async function loadSavedFiles(): Promise<SavedFiles> {
+  return (await get<SavedFiles>(FILES_KEY)) ?? [];
+}
+
+/** Returns a function that saves the result of `listFiles` shortly after its last call. */
+export function createFileSaver(listFiles: () => SavedFiles): () => void {
+  let saveTimer: number | undefined;
+  return () => {
+    clearTimeout(saveTimer);
+    saveTimer = window.setTimeout(() => void set(FILES_KEY, listFiles()), SAVE_DELAY_MS);
+  };
 }
 
 /** A driver that saves the phone shortly after each commit. */
@@ -37,13 +53,10 @@ export function createSavingDriver(
   let saveTimer: number | undefined;
 
   function savePhone(): void {
-    // `export` reopens the connection, which resets its pragmas.
-    const database = connection.export();
-    connection.run('pragma foreign_keys = on');
     const { lat, lon } = locationSource.getPosition();
     const phone: SavedPhone = {
       schema: JSON.stringify(MIGRATIONS),
-      database,
+      database: exportConnection(connection),
       time: clock.getTime(),
       timeZone: clock.getTimeZone(),
       position: { lat, lon },

@@ -1,16 +1,26 @@
 import { open } from '@op-engineering/op-sqlite';
 import type { SqlDriver } from '@/lib/interfaces/sql-driver';
-import { prepareDataDirectory } from './directories';
+import { splitPath } from '@/lib/storage/paths';
+import { DATA_DIRECTORY, prepareDataDirectory } from './directories';
 
-export const DATABASE_FILE_NAME = 'roamleaf.sqlite';
+export const LIVE_DATABASE_PATH = `${DATA_DIRECTORY}/roamleaf.sqlite`;
 
+// `temp_store = memory`: Android has no writable temporary directory, which `vacuum` would need.
+const COMMON_PRAGMAS = ['busy_timeout = 5000', 'temp_store = memory'];
 // `synchronous = full`: samples leave the location queue right after their commit.
-const PRAGMAS = ['busy_timeout = 5000', 'journal_mode = wal', 'synchronous = full'];
+const LIVE_PRAGMAS = ['journal_mode = wal', 'synchronous = full'];
 
 export async function openSqlDriver(): Promise<SqlDriver> {
-  const connection = open({ name: DATABASE_FILE_NAME, location: await prepareDataDirectory() });
+  await prepareDataDirectory();
+  return openSqlFile(LIVE_DATABASE_PATH, LIVE_PRAGMAS);
+}
+
+export async function openSqlFile(path: string, pragmas: string[] = []): Promise<SqlDriver> {
+  const { directory, name } = splitPath(path);
+  const connection = open({ name, location: directory });
   try {
-    for (const pragma of PRAGMAS) await connection.executeRaw(`pragma ${pragma}`);
+    for (const pragma of [...COMMON_PRAGMAS, ...pragmas])
+      await connection.executeRaw(`pragma ${pragma}`);
   } catch (error) {
     connection.close();
     throw error;
