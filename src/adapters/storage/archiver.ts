@@ -1,25 +1,29 @@
-import { ErrorCodes, listContents, unzip, zip } from 'react-native-zip-archive';
+import { getFSInfo } from '@dr.pogodin/react-native-fs';
+import { listContents, unzip, zip } from 'react-native-zip-archive';
 import { type Archiver, CorruptArchiveError } from '@/lib/interfaces/storage';
+import { BYTES_PER_MB } from '@/lib/storage/limits';
 
-const CONTENT_ERROR_CODES: unknown[] = [
-  ErrorCodes.CORRUPT_ARCHIVE,
-  ErrorCodes.UNSAFE_PATH,
-  ErrorCodes.WRONG_PASSWORD,
-];
+const LOW_SPACE_BYTES = 100 * BYTES_PER_MB;
 
+// The library reports a truncated archive, a wrong checksum and a full disk with the same codes.
 export const archiver: Archiver = {
   async createZip(directory, zipPath) {
     await zip(directory, zipPath);
   },
   async listEntries(zipPath) {
-    const entries = await listContents(zipPath).catch(error => rethrowError(zipPath, error));
-    return entries.filter(entry => !entry.isDirectory).map(({ path, size }) => ({ path, size }));
+    try {
+      const entries = await listContents(zipPath);
+      return entries.filter(entry => !entry.isDirectory).map(({ path, size }) => ({ path, size }));
+    } catch (error) {
+      throw new CorruptArchiveError(zipPath, error);
+    }
   },
   async extractEntries(zipPath, entries, directory) {
-    await unzip(zipPath, directory, { entries }).catch(error => rethrowError(zipPath, error));
+    try {
+      await unzip(zipPath, directory, { entries });
+    } catch (error) {
+      const isDiskFull = (await getFSInfo()).freeSpace < LOW_SPACE_BYTES;
+      throw isDiskFull ? error : new CorruptArchiveError(zipPath, error);
+    }
   },
 };
-
-function rethrowError(zipPath: string, error: { code?: string }): never {
-  throw CONTENT_ERROR_CODES.includes(error.code) ? new CorruptArchiveError(zipPath, error) : error;
-}
