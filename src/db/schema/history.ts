@@ -90,7 +90,6 @@ export const visits = sqliteTable(
     rating: integer('rating'),
     note: text('note').notNull().default(''),
     source: text('source', { enum: VISIT_SOURCES }).notNull(),
-    calendarEventId: text('calendar_event_id'),
     weatherId: text('weather_id').references(() => weather.id),
     weatherStatus: text('weather_status', { enum: LOOKUP_STATUSES }).notNull().default('pending'),
     weatherAttemptCount: integer('weather_attempt_count').notNull().default(0),
@@ -99,6 +98,10 @@ export const visits = sqliteTable(
   table => [
     index('visits_start').on(table.start),
     index('visits_place').on(table.placeId, table.start),
+    index('visits_activity').on(table.activityId, table.deleted, table.start, table.end),
+    index('visits_with_note')
+      .on(table.start)
+      .where(sql`note <> '' and deleted = 0`),
     uniqueIndex('visits_one_open')
       .on(table.deleted)
       .where(sql`end_at is null and deleted = 0`),
@@ -155,6 +158,7 @@ export const trips = sqliteTable(
     index('trips_start').on(table.start),
     index('trips_from_visit').on(table.fromVisitId),
     index('trips_to_visit').on(table.toVisitId),
+    index('trips_transport').on(table.transportTagId, table.start, table.end, table.distanceM),
     check('trips_end_after_start', sql`${table.end} > ${table.start}`),
     check('trips_distance', sql`${table.distanceM} >= 0`),
   ],
