@@ -109,6 +109,7 @@ CREATE TABLE `trips` (
 CREATE INDEX `trips_start` ON `trips` (`start_at`);--> statement-breakpoint
 CREATE INDEX `trips_from_visit` ON `trips` (`from_visit_id`);--> statement-breakpoint
 CREATE INDEX `trips_to_visit` ON `trips` (`to_visit_id`);--> statement-breakpoint
+CREATE INDEX `trips_transport` ON `trips` (`transport_tag_id`,`start_at`,`end_at`,`distance_m`);--> statement-breakpoint
 CREATE TABLE `visit_tags` (
 	`visit_id` text NOT NULL,
 	`tag_id` text NOT NULL,
@@ -131,7 +132,6 @@ CREATE TABLE `visits` (
 	`rating` integer,
 	`note` text DEFAULT '' NOT NULL,
 	`source` text NOT NULL,
-	`calendar_event_id` text,
 	`weather_id` text,
 	`weather_status` text DEFAULT 'pending' NOT NULL,
 	`weather_attempt_count` integer DEFAULT 0 NOT NULL,
@@ -148,6 +148,8 @@ CREATE TABLE `visits` (
 --> statement-breakpoint
 CREATE INDEX `visits_start` ON `visits` (`start_at`);--> statement-breakpoint
 CREATE INDEX `visits_place` ON `visits` (`place_id`,`start_at`);--> statement-breakpoint
+CREATE INDEX `visits_activity` ON `visits` (`activity_id`,`deleted`,`start_at`,`end_at`);--> statement-breakpoint
+CREATE INDEX `visits_with_note` ON `visits` (`start_at`) WHERE note <> '' and deleted = 0;--> statement-breakpoint
 CREATE UNIQUE INDEX `visits_one_open` ON `visits` (`deleted`) WHERE end_at is null and deleted = 0;--> statement-breakpoint
 CREATE INDEX `visits_pending_weather` ON `visits` (`weather_attempt_count`,start_at desc) WHERE weather_status = 'pending' and deleted = 0;--> statement-breakpoint
 CREATE TABLE `weather` (
