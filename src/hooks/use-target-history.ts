@@ -1,0 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { TrendTarget } from '@/lib/insights/trend-target';
+import type { TimelineVisit } from '@/lib/timeline/types';
+import { isTargetVisit, loadRecentVisits, type Page } from '@/services/library/load-target-history';
+import { useDatabaseQuery } from './use-database';
+
+export function useTargetVisits(
+  target: TrendTarget,
+  limit: number,
+): UseQueryResult<Page<TimelineVisit>> {
+  return useDatabaseQuery(
+    ['targetVisits', target, limit],
+    database => loadRecentVisits(database, isTargetVisit(target), limit),
+    { keepsPreviousData: true },
+  );
+}
