@@ -1,4 +1,5 @@
 import 'react-native-get-random-values';
+import '@bacons/text-decoder/install';
 import './global.css';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';

@@ -10,29 +10,42 @@ import { EXIT_RADIUS_M } from '@/lib/detection/thresholds';
 import { getDistanceM } from '@/lib/geo/coordinate';
 import type { Clock } from '@/lib/interfaces/clock';
 import type { LocationSource } from '@/lib/interfaces/location-source';
+import type { CommandQueue } from '@/lib/interfaces/widgets';
 import {
   getAccessStatus,
   isRecording,
   type RecordingStatus,
 } from '@/lib/recording/recording-status';
+import type { CommandOutcome, ShortcutCommand } from '@/lib/shortcuts/commands';
 import { drainQueue } from './drain-queue';
 import { commitDetection, runDetection } from './run-detection';
+import { applyCommand, applyQueuedCommands } from './shortcuts/apply-commands';
 
 export interface Recorder {
-  /** Stores queued samples and detects up to now. A failure becomes the status; it never rejects. */
+  /**
+   * Stores queued samples, applies queued commands and detects up to now. A failure becomes the
+   * status; it never rejects.
+   */
   processQueue(): Promise<void>;
   /** Also starts or stops the source as the status requires. Not for a headless task. */
   refresh(): Promise<void>;
   /** Takes a fix, and wakes the source if the user left without the motion detector noticing. */
   checkForMissedDeparture(): Promise<void>;
   setPaused(isPaused: boolean): Promise<void>;
+  /** Applies a shortcut that the user ran inside the app. */
+  runCommand(command: ShortcutCommand): Promise<CommandOutcome>;
   /** Runs `callback` while no detection is in progress, for work that changes its stored state. */
   runExclusive<T>(callback: () => Promise<T>): Promise<T>;
   getStatus: () => RecordingStatus;
   subscribe: (listener: () => void) => Unsubscribe;
 }
 
-export function createRecorder(database: Database, source: LocationSource, clock: Clock): Recorder {
+export function createRecorder(
+  database: Database,
+  source: LocationSource,
+  clock: Clock,
+  commandQueue?: CommandQueue,
+): Recorder {
   const mutex = new Mutex();
   const statusChanges = createEmitter();
   let status: RecordingStatus = 'starting';
@@ -47,7 +60,7 @@ export function createRecorder(database: Database, source: LocationSource, clock
   }
 
   const recordSamples = (): Promise<RecordingStatus> =>
-    recordQueuedSamples(database, source, clock, isRecording(status));
+    recordQueuedSamples(database, source, clock, commandQueue, isRecording(status));
   const processQueue = (): Promise<void> => runStep(recordSamples);
   const refresh = (): Promise<void> =>
     runStep(async () => {
@@ -73,6 +86,12 @@ export function createRecorder(database: Database, source: LocationSource, clock
       );
       await refresh();
     },
+    async runCommand(command) {
+      await processQueue();
+      return mutex.runExclusive(() =>
+        applyCommand({ database, source, clock, isDetecting: isRecording(status) }, command),
+      );
+    },
     runExclusive: callback => mutex.runExclusive(callback),
     getStatus: () => status,
     subscribe: statusChanges.subscribe,
@@ -83,21 +102,31 @@ async function recordQueuedSamples(
   database: Database,
   source: LocationSource,
   clock: Clock,
+  commandQueue: CommandQueue | undefined,
   wasRecording: boolean,
 ): Promise<RecordingStatus> {
   const { isRecordingPaused } = await getSettings(database);
   const status = getAccessStatus(await source.getAccess(), isRecordingPaused);
-  const storedProgress = await getDetectorProgress(database);
+  let progress = await getDetectorProgress(database);
   const now = clock.getTime();
   // Queued samples would look like they come from the future, so they wait for a correct clock.
-  if (now + CLOCK_TOLERANCE_MS < storedProgress.state.newestSampleAt) {
+  if (now + CLOCK_TOLERANCE_MS < progress.state.newestSampleAt) {
     return isRecording(status) ? 'clockBehind' : status;
   }
 
   await drainQueue(database, source, clock);
+  if (commandQueue !== undefined) {
+    // Commands go first, so that the detector meets each one at its own timestamp.
+    const isDetecting = isRecording(status) || progress.state.track.lastSample !== null;
+    const commandCount = await applyQueuedCommands(
+      { database, source, clock, isDetecting },
+      commandQueue,
+    );
+    if (commandCount > 0) progress = await getDetectorProgress(database);
+  }
   // If access was lost while the app was not running, the time of the loss is unknown.
   const recordedUntil = isRecording(status) || wasRecording ? now : 0;
-  const progress = await runDetection(database, clock, storedProgress, recordedUntil);
+  progress = await runDetection(database, clock, progress, recordedUntil);
   if (!isRecording(status)) await interruptDetection(database, clock, progress, recordedUntil);
   return status;
 }

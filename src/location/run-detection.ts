@@ -1,5 +1,9 @@
 import type { Database } from '@/db/database';
-import { type DetectorProgress, saveDetectorProgress } from '@/db/repositories/detector-state';
+import {
+  type DetectorProgress,
+  getDetectorProgress,
+  saveDetectorProgress,
+} from '@/db/repositories/detector-state';
 import { listSamplesAfter, pruneSamples } from '@/db/repositories/samples';
 import { detectVisits } from '@/lib/detection/detect-visits';
 import type { DetectionResult } from '@/lib/detection/types';
@@ -8,16 +12,22 @@ import { DAY_MS } from '@/lib/time/durations';
 import { writeDetectionEvents } from './write-events';
 
 const BATCH_SIZE = 2000;
-const SAMPLE_RETENTION_MS = 30 * DAY_MS;
+export const SAMPLE_RETENTION_MS = 30 * DAY_MS;
 
-/** Runs the detector over the stored samples after `progress`, then up to the time `until`. */
+/**
+ * Runs the detector over the stored samples after `progress`, then up to the time `until`. It
+ * stops before the first sample that is later than `lastSampleAt`.
+ */
 export async function runDetection(
   database: Database,
   clock: Clock,
   progress: DetectorProgress,
   until: number,
+  lastSampleAt = Infinity,
 ): Promise<DetectorProgress> {
-  const samples = await listSamplesAfter(database, progress.lastSampleId, BATCH_SIZE);
+  const batch = await listSamplesAfter(database, progress.lastSampleId, BATCH_SIZE);
+  const stopIndex = batch.findIndex(sample => sample.ts > lastSampleAt);
+  const samples = stopIndex === -1 ? batch : batch.slice(0, stopIndex);
   const hasMoreSamples = samples.length === BATCH_SIZE;
   // Time must not pass beyond samples that are still unread.
   const result = detectVisits(progress.state, samples, hasMoreSamples ? 0 : until);
@@ -30,7 +40,18 @@ export async function runDetection(
     { ...progress, lastSampleId },
     result,
   );
-  return hasMoreSamples ? runDetection(database, clock, nextProgress, until) : nextProgress;
+  return hasMoreSamples
+    ? runDetection(database, clock, nextProgress, until, lastSampleAt)
+    : nextProgress;
+}
+
+/** Brings the detector to `time`, and leaves later samples unread. */
+export async function runDetectionThrough(
+  database: Database,
+  clock: Clock,
+  time: number,
+): Promise<void> {
+  await runDetection(database, clock, await getDetectorProgress(database), time, time);
 }
 
 /** Stores the events and the state that produced them in one transaction. */
