@@ -11,7 +11,6 @@ import {
   type FakeConnectivity,
 } from './lookups';
 import { createEditingFakes, type EditingFakes } from './editing';
-import { createExplorerFakes, type ExplorerFakes } from './explorer';
 import { createHealthFakes, type HealthFakes } from './health';
 import { createJournalFakes, type JournalFakes } from './journal';
 import { createCalendarFakes, type CalendarFakes } from './calendar';
@@ -22,7 +21,6 @@ import { createSqlJsDriver } from './sql-driver';
 /** The dependencies, with the controls of each fake. */
 export type FakeDependencies = Dependencies &
   EditingFakes &
-  ExplorerFakes &
   HealthFakes &
   JournalFakes &
   CalendarFakes &
@@ -64,7 +62,7 @@ export function createFakeDependencies({
     uiPlatform: { playHaptic() {}, GlassView: null },
     MapView: null,
     ...createEditingFakes(context),
-    ...createExplorerFakes(context),
+    scoreTableSource: null,
     ...createHealthFakes(context),
     ...createJournalFakes(context),
     ...createCalendarFakes(context),

@@ -41,7 +41,7 @@ export function createPhoneDependencies(t: TFunction): Dependencies {
     uiPlatform,
     MapView: mapKey ? GoogleMapView : null,
     ...createEditingAdapters(t),
-    ...createExplorerAdapters(t),
+    ...createExplorerAdapters(),
     ...createHealthAdapters(t),
     ...createJournalAdapters(t),
     ...createCalendarAdapters(t),

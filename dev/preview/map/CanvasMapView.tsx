@@ -35,7 +35,9 @@ export function CanvasMapView(props: MapViewProps): ReactElement {
       style={{ flex: 1, overflow: 'hidden' }}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
     >
-      {size && <MeasuredMap key={JSON.stringify(props.bounds)} {...props} size={size} />}
+      {size && (
+        <MeasuredMap key={JSON.stringify([props.bounds, props.fitKey])} {...props} size={size} />
+      )}
     </View>
   );
 }

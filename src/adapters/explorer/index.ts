@@ -1,6 +1,8 @@
-import type { TFunction } from 'i18next';
+import Config from 'react-native-config';
 import type { ExplorerDependencies } from '@/lib/interfaces/explorer';
+import { createScoreTableSource } from './score-table-source';
 
-export function createExplorerAdapters(_t: TFunction): ExplorerDependencies {
-  return {};
+export function createExplorerAdapters(): ExplorerDependencies {
+  const url = Config.SCORE_TABLE_URL;
+  return { scoreTableSource: url ? createScoreTableSource(url) : null };
 }

@@ -26,6 +26,7 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
 function MeasuredMap({
   size,
   bounds,
+  fitKey,
   insets,
   attributionInset = 0,
   isInteractive,
@@ -45,7 +46,7 @@ function MeasuredMap({
   useEffect(() => {
     if (isReady)
       map.current?.animateCamera({ center: toLatLng({ lat, lon }), zoom }, { duration: 350 });
-  }, [isReady, lat, lon, zoom]);
+  }, [isReady, lat, lon, zoom, fitKey]);
 
   async function reportViewport(): Promise<void> {
     const nativeCamera = await map.current?.getCamera();

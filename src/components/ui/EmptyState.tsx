@@ -8,21 +8,31 @@ interface EmptyStateProps {
   message: string;
   /** Replaces the standard illustration. */
   artwork?: ReactNode;
+  /** For use inside a card. */
+  isCompact?: boolean;
   /** The action or actions. */
   children?: ReactNode;
 }
 
-export function EmptyState({ title, message, artwork, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  artwork,
+  isCompact = false,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
-    <View className="items-center px-6 py-10">
+    <View className={isCompact ? 'items-center gap-2.5 p-4' : 'items-center gap-5 px-6 py-10'}>
       {artwork ?? <Illustration />}
-      <Text role="heading" variant="title" className="mt-5 text-center">
-        {title}
-      </Text>
-      <Text tone="muted" className="mt-2 max-w-[300px] text-center">
-        {message}
-      </Text>
-      <View className="mt-5 items-center gap-1">{children}</View>
+      <View className={isCompact ? 'items-center' : 'items-center gap-2'}>
+        <Text role="heading" variant={isCompact ? 'headline' : 'title'} className="text-center">
+          {title}
+        </Text>
+        <Text tone="muted" className="max-w-[300px] text-center">
+          {message}
+        </Text>
+      </View>
+      {children ? <View className="items-center gap-1">{children}</View> : null}
     </View>
   );
 }

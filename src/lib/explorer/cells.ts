@@ -7,7 +7,8 @@ import {
 } from '@/lib/geo/coordinate';
 import type { PathSection } from '@/lib/geo/path';
 
-const CELL_SIZE_M = 10_000;
+export const CELL_SIZE_M = 10_000;
+export const CELL_AREA_KM2 = (CELL_SIZE_M / 1000) ** 2;
 const PATH_STEP_M = 1000;
 
 /** The grid has rows of equal height; each row has as many columns as keep its cells square. */
@@ -24,6 +25,14 @@ export function getCellId({ lat, lon }: Coordinate): string {
   const row = Math.min(CELL_ROW_COUNT - 1, Math.floor((lat + 90) / CELL_HEIGHT_DEGREES));
   const column = Math.floor(((wrapLongitude(lon) + 180) / 360) * getCellColumnCount(row));
   return `${row}:${column}`;
+}
+
+export function parseCellId(cellId: string): { row: number; column: number } {
+  const separatorIndex = cellId.indexOf(':');
+  return {
+    row: Number(cellId.slice(0, separatorIndex)),
+    column: Number(cellId.slice(separatorIndex + 1)),
+  };
 }
 
 /** The cells that the recorded sections of `path` pass through. */

@@ -49,3 +49,10 @@ function getNarrowestLongitudeRange(points: Coordinate[]): { west: number; lonSp
   }
   return { west, lonSpan: 360 - widestInterval };
 }
+
+/** True when the range from `west` to `east`, which must not cross the antimeridian, meets `bounds`. */
+export function overlapsLongitudes(bounds: Bounds, west: number, east: number): boolean {
+  return bounds.west <= bounds.east
+    ? west <= bounds.east && east >= bounds.west
+    : west <= bounds.east || east >= bounds.west;
+}

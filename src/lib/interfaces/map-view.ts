@@ -52,6 +52,8 @@ export interface MapViewport {
 export interface MapViewProps {
   /** The map fits these bounds at first, and again whenever their values change. */
   bounds: Bounds;
+  /** A new value fits `bounds` again, after the user has moved the map. */
+  fitKey?: number;
   /** The margin around `bounds`, in points. */
   insets: MapInsets;
   /** The height covered by controls at the bottom; the map's attribution stays above it. */
