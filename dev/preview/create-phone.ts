@@ -47,6 +47,7 @@ export async function createPreviewPhone(parameters: URLSearchParams): Promise<F
       getItem: async key => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
       removeItem: async key => localStorage.removeItem(key),
+      clear: async () => localStorage.clear(),
     };
   }
   const demoScenario = saved === undefined ? 'newDemo' : 'savedDemo';

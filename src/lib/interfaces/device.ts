@@ -5,6 +5,7 @@ export interface Preferences {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  clear(): Promise<void>;
 }
 
 export interface DeviceLocale {
