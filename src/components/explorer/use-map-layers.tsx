@@ -51,7 +51,7 @@ export function useCoveragePolygons(viewport: MapViewport | null): MapPolygon[] 
   const index = useMemo(() => buildCoverageIndex(cellIds ?? []), [cellIds]);
   if (viewport === null) return [];
 
-  const fillColor = `${primary}${viewport.zoom < CITY_ZOOM ? '80' : '14'}`;
+  const fillColor = `${primary}${viewport.zoom < CITY_ZOOM ? '80' : '0F'}`;
   return findCoverage(index, viewport).map(({ south, west, north, east }) => ({
     id: `${south}:${north}:${west}:${east}`,
     fillColor,

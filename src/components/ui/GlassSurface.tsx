@@ -17,11 +17,8 @@ export function GlassSurface({
   const { GlassView } = useUiPlatform();
   return (
     <View
-      className={mergeClasses(
-        GlassView === null && 'border border-border bg-card',
-        className,
-      )}
-      style={[FLOATING_SHADOW, { borderRadius: radius }, style]}
+      className={mergeClasses(GlassView === null && 'border border-border bg-card', className)}
+      style={StyleSheet.flatten([FLOATING_SHADOW, { borderRadius: radius }, style])}
       {...props}
     >
       {GlassView && <GlassView style={[StyleSheet.absoluteFill, { borderRadius: radius }]} />}

@@ -1,6 +1,6 @@
 import { cva, type VariantProps } from 'class-variance-authority';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { mergeClasses } from './theme';
 
 const getTextClasses = cva('', {
@@ -45,7 +45,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={2}
       className={mergeClasses(getTextClasses({ variant, tone }), className)}
-      style={[isTabular && TABULAR_DIGITS, style]}
+      // NativeWind appends to a style array, so a memoized one would keep earlier classes.
+      style={StyleSheet.flatten([isTabular && TABULAR_DIGITS, style])}
       {...props}
     />
   );
