@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { SLEEP_STAGES } from '@/lib/health/sleep';
 import { isOneOf } from './constraints';
-
-const SLEEP_STAGES = ['awake', 'rem', 'core', 'deep', 'asleep', 'inBed'] as const;
 
 export const healthDays = sqliteTable('health_days', {
   /** `YYYY-MM-DD`. */
@@ -22,7 +21,8 @@ export const sleepSegments = sqliteTable(
     date: text('date').notNull(),
   },
   table => [
-    index('sleep_segments_date').on(table.date, table.start),
+    // Covers the nightly totals, so that they never read the table.
+    index('sleep_segments_date').on(table.date, table.start, table.end, table.stage),
     check('sleep_segments_end_after_start', sql`${table.end} > ${table.start}`),
     check('sleep_segments_stage', isOneOf(table.stage, SLEEP_STAGES)),
   ],

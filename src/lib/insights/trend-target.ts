@@ -6,3 +6,11 @@ export interface TrendTarget {
   metric: 'activity' | 'place' | 'tag';
   id: string;
 }
+
+export interface TargetLabel extends TrendTarget {
+  /** Null for a place that has no name yet. */
+  name: string | null;
+  /** An emoji. */
+  symbol: string;
+  color: string;
+}

@@ -10,6 +10,12 @@ export interface TimeRange {
   end: number;
 }
 
+/** Calendar dates, both included. */
+export interface DayRange {
+  firstDay: DayKey;
+  lastDay: DayKey;
+}
+
 /** Wall time is what a local clock showed, encoded as if it were UTC milliseconds. */
 export function toWallTime(time: number, offsetMin: number): number {
   return time + offsetMin * MINUTE_MS;
@@ -26,6 +32,28 @@ export function getDayInZone(time: number, timeZone: string): DayKey {
 /** The wall time of the midnight that starts `day`. */
 export function getWallMidnight(day: DayKey): number {
   return Date.parse(day);
+}
+
+/** The first instant of `day` in `timeZone`, also where a DST change skips or repeats midnight. */
+export function getDayStart(day: DayKey, timeZone: string): number {
+  const midnight = getWallMidnight(day);
+  const previousOffsetMin = getUtcOffsetMin(timeZone, midnight - DAY_MS);
+  const unadjustedStart = midnight - previousOffsetMin * MINUTE_MS;
+  const offsetMin = getUtcOffsetMin(timeZone, unadjustedStart);
+  if (offsetMin === previousOffsetMin) return unadjustedStart;
+  const adjustedStart = midnight - offsetMin * MINUTE_MS;
+  return getUtcOffsetMin(timeZone, adjustedStart) === offsetMin ? adjustedStart : unadjustedStart;
+}
+
+export function getRangeInZone({ firstDay, lastDay }: DayRange, timeZone: string): TimeRange {
+  return {
+    start: getDayStart(firstDay, timeZone),
+    end: getDayStart(addDays(lastDay, 1), timeZone),
+  };
+}
+
+export function countDays({ firstDay, lastDay }: DayRange): number {
+  return (getWallMidnight(lastDay) - getWallMidnight(firstDay)) / DAY_MS + 1;
 }
 
 export function addDays(day: DayKey, dayCount: number): DayKey {
