@@ -31,10 +31,10 @@ CREATE TABLE `sleep_segments` (
 	`stage` text NOT NULL,
 	`date` text NOT NULL,
 	CONSTRAINT "sleep_segments_end_after_start" CHECK("sleep_segments"."end_at" > "sleep_segments"."start_at"),
-	CONSTRAINT "sleep_segments_stage" CHECK("sleep_segments"."stage" in ('awake', 'rem', 'core', 'deep', 'asleep', 'inBed'))
+	CONSTRAINT "sleep_segments_stage" CHECK("sleep_segments"."stage" in ('awake', 'deep', 'rem', 'core', 'asleep', 'inBed'))
 );
 --> statement-breakpoint
-CREATE INDEX `sleep_segments_date` ON `sleep_segments` (`date`,`start_at`);--> statement-breakpoint
+CREATE INDEX `sleep_segments_date` ON `sleep_segments` (`date`,`start_at`,`end_at`,`stage`);--> statement-breakpoint
 CREATE TABLE `covered_cells` (
 	`cell_id` text PRIMARY KEY NOT NULL,
 	`first_visit` integer NOT NULL
