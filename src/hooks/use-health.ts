@@ -1,10 +1,12 @@
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { buildHealthSeries, getChartRange, type HealthSeries } from '@/lib/health/daily-series';
 import type { LocalSleepSession } from '@/lib/health/sleep';
+import type { Period } from '@/lib/insights/periods';
 import type { DailyTotal, HealthMetric } from '@/lib/interfaces/health';
 import type { DayRange } from '@/lib/time/days';
 import type { HealthConnection } from '@/runtime/health';
 import { loadHealthTotals, loadSleepSessions } from '@/services/health/load-health';
-import { useDependencies, useServices } from './contexts';
+import { useDependencies, useFormatter, useServices } from './contexts';
 import { useIsForeground } from './use-app-state';
 import { useDatabaseQuery } from './use-database';
 import { useSettings } from './use-settings';
@@ -47,6 +49,21 @@ export function useHealthTotals(
   return (isEnabled && data) || [];
 }
 
+/** Null without permission or without data in `period`. */
+export function useHealthSeries(metric: HealthMetric, period: Period): HealthSeries | null {
+  const { firstWeekday } = useFormatter();
+  const isEnabled = useReadableMetrics()?.includes(metric) ?? false;
+  const { data } = useDatabaseQuery(
+    ['healthSeries', metric, period, firstWeekday],
+    async database => {
+      const totals = await loadHealthTotals(database, metric, getChartRange(period));
+      return buildHealthSeries(totals, period, firstWeekday);
+    },
+    { isEnabled, keepsPreviousData: true },
+  );
+  return isEnabled && data?.dates.length ? data : null;
+}
+
 /** The sessions that ended on a day of `range`; none without permission. */
 export function useSleepSessions({ firstDay, lastDay }: DayRange): LocalSleepSession[] {
   const { clock } = useDependencies();
@@ -54,7 +71,7 @@ export function useSleepSessions({ firstDay, lastDay }: DayRange): LocalSleepSes
   const { data } = useDatabaseQuery(
     ['sleepSessions', firstDay, lastDay],
     database => loadSleepSessions(database, { firstDay, lastDay }, clock.getTimeZone()),
-    { isEnabled },
+    { isEnabled, keepsPreviousData: true },
   );
   return (isEnabled && data) || [];
 }

@@ -1,3 +1,4 @@
+import { TrendScreen } from '@/screens/insights/TrendScreen';
 import { Stack } from './stack';
 
-export const insightsRoutes = <Stack.Group>{null}</Stack.Group>;
+export const insightsRoutes = <Stack.Screen name="Trend" component={TrendScreen} />;

@@ -9,6 +9,7 @@ import { useNow } from '@/hooks/use-now';
 import { formatDayRange } from '@/lib/insights/describe-period';
 import { getPeriod, shiftPeriod, TREND_BUCKET_COUNTS } from '@/lib/insights/periods';
 import type { TrendScale, TrendTarget } from '@/lib/insights/trend-target';
+import type { DayKey } from '@/lib/time/days';
 import { Pager } from './Pager';
 import { ScaleTabs } from './ScaleTabs';
 import { TrendChart } from './TrendChart';
@@ -17,24 +18,34 @@ interface TrendCardProps {
   target: TrendTarget;
   color: string;
   initialScale?: TrendScale;
+  /** The last bar first contains this day, or else today. */
+  initialDay?: DayKey;
 }
 
 /** The trend of `target`, with day, week, month and year tabs and paging into the past. */
-export function TrendCard({ target, color, initialScale = 'week' }: TrendCardProps): ReactElement {
+export function TrendCard({
+  target,
+  color,
+  initialScale = 'week',
+  initialDay,
+}: TrendCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { today, timeZone } = useNow();
   const firstRecordedDay = useFirstRecordedDay(timeZone).data ?? today;
-  const [{ scale, pageOffset }, setPage] = useState({ scale: initialScale, pageOffset: 0 });
+  const [scale, setScale] = useState(initialScale);
+  const [day = today, setDay] = useState(initialDay);
   const bucketCount = TREND_BUCKET_COUNTS[scale];
-  const currentPeriod = getPeriod(today, scale, formatter.firstWeekday);
-  const period = shiftPeriod(currentPeriod, pageOffset * bucketCount);
+  const period = getPeriod(day < today ? day : today, scale, formatter.firstWeekday);
   const { firstDay } = shiftPeriod(period, 1 - bucketCount);
   return (
     <Card className="gap-3 px-3.5 pt-3.5">
       <ScaleTabs
         scale={scale}
-        onChange={nextScale => setPage({ scale: nextScale, pageOffset: 0 })}
+        onChange={nextScale => {
+          setScale(nextScale);
+          setDay(undefined);
+        }}
       />
       <TrendChart target={target} color={color} period={period} today={today} />
       <View className="-mx-3.5 border-t border-border">
@@ -42,8 +53,8 @@ export function TrendCard({ target, color, initialScale = 'week' }: TrendCardPro
           previousLabel={t('insights.trend.earlier')}
           nextLabel={t('insights.trend.later')}
           hasPrevious={firstRecordedDay < firstDay}
-          hasNext={pageOffset < 0}
-          onStep={direction => setPage({ scale, pageOffset: pageOffset + direction })}
+          hasNext={period.lastDay < today}
+          onStep={direction => setDay(shiftPeriod(period, direction * bucketCount).lastDay)}
         >
           <Text variant="secondary" tone="muted" className="shrink text-center">
             {formatDayRange({ firstDay, lastDay: period.lastDay }, today, formatter)}

@@ -5,21 +5,40 @@ import { RouteMap } from '@/components/route-map/RouteMap';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/contexts';
-import type { DaySummary } from '@/lib/timeline/summarize-day';
+import { useHealthTotals, useSleepSessions } from '@/hooks/use-health';
+import { SLEEP_COLOR } from '@/lib/theme/colors';
+import { addDays, type DayKey } from '@/lib/time/days';
+import { type DaySummary, getDayFractions } from '@/lib/timeline/summarize-day';
 import { DayBar } from './DayBar';
 
 const MAP_INSETS = { top: 24, right: 32, bottom: 24, left: 32 };
 
-export function DaySummaryCard({ summary }: { summary: DaySummary }): ReactElement {
+interface DaySummaryCardProps {
+  day?: DayKey;
+  summary: DaySummary;
+}
+
+export function DaySummaryCard({ day = '1970-01-01', summary }: DaySummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const steps = useHealthTotals('steps', { firstDay: day, lastDay: day })[0]?.value;
+  // The night that begins on `day` is dated the next day.
+  const sleepSegments = useSleepSessions({ firstDay: day, lastDay: addDays(day, 1) })
+    .map(session => ({
+      key: `sleep-${session.start}`,
+      color: SLEEP_COLOR,
+      ...getDayFractions(session, day),
+    }))
+    .filter(({ start, end }) => end > start);
   const totals = [
     {
       value: formatter.formatNumber(summary.placeCount),
       label: t('timeline.summary.places', { count: summary.placeCount }),
     },
     { value: formatter.formatDistance(summary.distanceM), label: t('timeline.summary.travelled') },
-    { value: formatter.formatDuration(summary.travelMs), label: t('timeline.summary.moving') },
+    steps === undefined
+      ? { value: formatter.formatDuration(summary.travelMs), label: t('timeline.summary.moving') }
+      : { value: formatter.formatNumber(steps), label: t('health.stepsUnit', { count: steps }) },
   ];
   return (
     <Card>
@@ -46,7 +65,7 @@ export function DaySummaryCard({ summary }: { summary: DaySummary }): ReactEleme
             </Text>
           ))}
         </View>
-        <DayBar segments={summary.segments} />
+        <DayBar segments={[...summary.segments, ...sleepSegments]} />
       </View>
     </Card>
   );

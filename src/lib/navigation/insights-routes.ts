@@ -1,5 +1,7 @@
 import type { TrendScale, TrendTarget } from '@/lib/insights/trend-target';
+import type { DayKey } from '@/lib/time/days';
 
 export type InsightsRouteParams = {
-  Trend: { target: TrendTarget; scale?: TrendScale };
+  /** The last bar contains `day`, which defaults to today. */
+  Trend: { target: TrendTarget; scale?: TrendScale; day?: DayKey };
 };
