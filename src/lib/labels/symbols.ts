@@ -1,6 +1,8 @@
+export const NEW_ACTIVITY_SYMBOL = '⭐';
+
 // prettier-ignore
 export const SUGGESTED_SYMBOLS = [
-  '🏠', '💼', '🎓', '📚', '🍜', '☕', '🍺', '🥂',
+  NEW_ACTIVITY_SYMBOL, '🏠', '💼', '🎓', '📚', '🍜', '☕', '🍺',
   '🏃', '🏋️', '🧗', '🏊', '⚽', '🧘', '🌳', '🏖️',
   '🛍️', '🛒', '🎬', '🎵', '🎨', '🐕', '🏥', '✈️',
 ];

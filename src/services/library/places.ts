@@ -30,3 +30,20 @@ export async function setPlaceDefaultActivity(
     .set({ activityId: activityId ?? DEFAULT_ACTIVITY_ID })
     .where(and(eq(visits.placeId, placeId), eq(visits.isActivityChosen, false)));
 }
+
+export interface PlaceChanges {
+  name?: string;
+  radiusM?: number;
+}
+
+/** Writes only the given fields. A new radius applies to later stops; stored visits stay. */
+export async function updatePlace(
+  transaction: Queryable,
+  placeId: string,
+  { name, radiusM }: PlaceChanges,
+): Promise<void> {
+  if (name !== undefined) await renamePlace(transaction, placeId, name);
+  if (radiusM !== undefined) {
+    await transaction.update(places).set({ radiusM }).where(eq(places.id, placeId));
+  }
+}
