@@ -18,6 +18,7 @@ import { Screen } from '@/components/ui/Screen';
 import { StatsCard } from '@/components/ui/StatsCard';
 import { useFormatter } from '@/hooks/contexts';
 import { type PlaceDetail, usePlaceDetail } from '@/hooks/use-place-detail';
+import { getCountryName } from '@/lib/geo/country';
 import type { RootStackParams } from '@/lib/navigation/routes';
 
 export function PlaceDetailScreen({

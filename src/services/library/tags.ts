@@ -1,8 +1,8 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '@/db/database';
-import { refreshCells } from '@/db/repositories/covered-cells';
 import { findTag, listTags } from '@/db/repositories/labels';
-import { type Tag, tags, tripCells, trips } from '@/db/schema';
+import { replaceTrip } from '@/db/repositories/trips';
+import { type Tag, tags, trips } from '@/db/schema';
 import { createId } from '@/lib/create-id';
 import { AUTOMATIC_TRANSPORTS } from '@/lib/detection/transport';
 import { getTagNameRule, parseName } from '@/lib/labels/names';
@@ -36,22 +36,19 @@ export async function deleteTag(transaction: Queryable, tagId: string): Promise<
 }
 
 async function restoreAutomaticTransport(transaction: Queryable, tagId: string): Promise<void> {
-  const hasTag = eq(trips.transportTagId, tagId);
-  // A trip with a custom tag covers cells as ground travel does. A flight covers none.
-  const flightIds = transaction
-    .select({ id: trips.id })
-    .from(trips)
-    .where(and(hasTag, eq(trips.automaticTransport, 'flying')));
-  const removedCells = await transaction
-    .delete(tripCells)
-    .where(inArray(tripCells.tripId, flightIds))
-    .returning({ cellId: tripCells.cellId });
-  await refreshCells(transaction, [...new Set(removedCells.map(({ cellId }) => cellId))]);
-
   for (const transport of AUTOMATIC_TRANSPORTS) {
-    await transaction
-      .update(trips)
-      .set({ transportTagId: TRANSPORT_TAGS[transport].id })
-      .where(and(hasTag, eq(trips.automaticTransport, transport)));
+    const isAffected = and(
+      eq(trips.transportTagId, tagId),
+      eq(trips.automaticTransport, transport),
+    );
+    const changes = { transportTagId: TRANSPORT_TAGS[transport].id, isTransportChosen: false };
+    if (transport === 'flying') {
+      // Only these trips change their cells: a custom transport covers cells, and a flight none.
+      for (const trip of await transaction.select().from(trips).where(isAffected)) {
+        await replaceTrip(transaction, { ...trip, ...changes });
+      }
+    } else {
+      await transaction.update(trips).set(changes).where(isAffected);
+    }
   }
 }
