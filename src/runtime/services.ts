@@ -26,7 +26,12 @@ export function createServices(
   dependencies: Dependencies,
   t: TFunction,
 ): Services {
-  const recorder = createRecorder(database, dependencies.locationSource, dependencies.clock);
+  const recorder = createRecorder(
+    database,
+    dependencies.locationSource,
+    dependencies.clock,
+    dependencies.commandQueue,
+  );
   const context = { database, recorder, dependencies, t };
   return {
     database,

@@ -25,7 +25,7 @@ export async function createTestRecorder(existingPhone) {
   const phone = existingPhone ?? (await createTestPhone());
   if (!existingPhone) phone.locationSource.setAccess({ permission: 'always' });
   const database = await openTestDatabase(phone);
-  const recorder = createRecorder(database, phone.locationSource, phone.clock);
+  const recorder = createRecorder(database, phone.locationSource, phone.clock, phone.commandQueue);
   return {
     ...recorder,
     phone,
