@@ -3,7 +3,7 @@ import { SECOND_MS } from '@/lib/time/durations';
 import { type Dwell, exceedsVisitDiameter, measureDwell } from './arrival';
 import { addSampleToStay, getExitSpeedMps, hasDeparted } from './departure';
 import { getMovingSpeedMps } from './sample-filter';
-import { estimateDeparture } from './silence';
+import { estimateArrival, estimateDeparture } from './silence';
 import { EXIT_RADIUS_M, MAXIMUM_SPEED_MPS, MINIMUM_VISIT_MS, VISIT_RADIUS_M } from './thresholds';
 import { createSampleAt, extendTrip, finishTrip, startTrip } from './trip-builder';
 import type { DetectedTrip, DetectionEvent, Sample, Stay, Track } from './types';
@@ -95,6 +95,9 @@ export function startTripFromVisit(track: Track, center: Coordinate, departedAt:
 function explainSilence(track: Track, next: Sample, events: DetectionEvent[]): void {
   const { lastSample, isStill } = track;
   if (lastSample === null || track.candidate.length === 0) return;
+  const arrivedAt = isStill ? null : estimateArrival(lastSample, next);
+  if (arrivedAt !== null) return addSampleToCandidate(track, { ...next, ts: arrivedAt }, events);
+
   const isRoutineInterval = !isStill && next.ts - lastSample.ts < MINIMUM_SILENCE_MS;
   if (getDistanceM(lastSample, next) <= (isRoutineInterval ? MAXIMUM_STEP_M : VISIT_RADIUS_M))
     return;

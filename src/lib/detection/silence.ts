@@ -1,6 +1,7 @@
 import { type Coordinate, getDistanceM } from '@/lib/geo/coordinate';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time/durations';
-import { MAXIMUM_SPEED_MPS, WALKING_SPEED_MPS } from './thresholds';
+import { getMovingSpeedMps } from './sample-filter';
+import { CORE_RADIUS_M, MAXIMUM_SPEED_MPS, WALKING_SPEED_MPS } from './thresholds';
 import { isUnrecordedFlight } from './transport';
 import type { Sample } from './types';
 
@@ -16,6 +17,11 @@ const VEHICLE_SPEED_MPS = 10;
 const TRANSIT_ALLOWANCE_MS = 40 * MINUTE_MS;
 const CRUISE_SPEED_MPS = 220;
 const TAXI_AND_CLIMB_MS = 30 * MINUTE_MS;
+
+/** The last fix of a moving phone can be this far from where it stops, as in a car park. */
+const FINAL_APPROACH_M = 500;
+/** The library's five-minute stop timeout, with the approach before it. */
+const STOP_REPORT_DELAY_MS = 8 * MINUTE_MS;
 
 export interface Silence {
   origin: Coordinate;
@@ -63,4 +69,17 @@ export function estimateDeparture({ origin, since, wasStill, next, speedMps }: S
   }
   const isJourney = silenceMs <= getTravelMs(VEHICLE_SPEED_MPS) + TRANSIT_ALLOWANCE_MS;
   return isJourney ? departBefore(silenceMs) : recordingGap;
+}
+
+/**
+ * A `stationary` event is reported minutes after the stop. Returns when a phone that was moving at
+ * `previous` reached it, or null if the silence between them is not that delay.
+ */
+export function estimateArrival(previous: Sample, stop: Sample): number | null {
+  if (stop.event !== 'stationary' || stop.ts - previous.ts > STOP_REPORT_DELAY_MS) return null;
+  const distanceM = getDistanceM(previous, stop);
+  const speedMps = Math.max(getMovingSpeedMps(previous), WALKING_SPEED_MPS);
+  const arrivedAt = previous.ts + Math.round((distanceM / speedMps) * SECOND_MS);
+  const isFinalApproach = distanceM > 2 * CORE_RADIUS_M && distanceM <= FINAL_APPROACH_M;
+  return isFinalApproach && arrivedAt < stop.ts ? arrivedAt : null;
 }

@@ -82,6 +82,14 @@ describe('arrival', () => {
     expect(measureDwell(samples, 0).start).toBe(parseTime('09:01'));
   });
 
+  it('precedes a stationary event that follows the last moving fix', () => {
+    const drive = createJourney({ time: '08:00', fromM: 0, toM: 3000, speedMps: 10 });
+
+    const [event] = detectEvents([...drive, createStop('08:10:30', 3200)]);
+
+    expect(event.start).toBeCloseTo(parseTime('08:05:20'), -3);
+  });
+
   it('centres a stop on the antimeridian', () => {
     const samples = [
       createSample({ time: '09:00', lon: 179.9999 }),
