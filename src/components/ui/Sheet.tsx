@@ -22,6 +22,8 @@ export interface SheetProps {
   title?: string;
   /** Fills the screen instead of fitting the content, for content whose height changes. */
   isTall?: boolean;
+  /** Stays in view below the content of a tall sheet. */
+  footer?: ReactNode;
   /** Rendered in a portal: keep the state of a text field in a component inside the sheet. */
   children: ReactNode;
 }
