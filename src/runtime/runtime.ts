@@ -1,6 +1,8 @@
 import type { i18n as I18n } from 'i18next';
 import { openDatabase } from '@/db/open-database';
 import type { Dependencies } from '@/lib/interfaces/dependencies';
+import { removeWorkDirectories } from '@/lib/storage/work-directory';
+import { restoreSnapshot } from '@/services/snapshots/restore-snapshot';
 import { createServices, type Services } from './services';
 
 /** One per process: the screens and Android's headless tasks share its database connection. */
@@ -27,6 +29,9 @@ export function createRuntime(dependencies: Dependencies, i18n: I18n): Runtime {
 }
 
 async function openServices(dependencies: Dependencies, i18n: I18n): Promise<Services> {
+  // Leftover temporary files only take space, so they never prevent start-up.
+  await removeWorkDirectories(dependencies.fileSystem).catch(() => undefined);
+  await restoreSnapshot(dependencies);
   const driver = await dependencies.openSqlDriver();
   try {
     return createServices(await openDatabase(driver), dependencies, i18n.t);
