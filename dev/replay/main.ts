@@ -3,25 +3,40 @@ import { join, parse, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import initSqlJs from 'sql.js';
 import { openDatabase } from '@/db/open-database';
+import { ImportError } from '@/lib/history-import/import-error';
+import { importHistory } from '@/services/history-import/import-history';
 import { createFakeDependencies } from '../fakes/dependencies';
+import { diskReader } from './disk-reader';
 import { parseTrace } from './parse-trace';
 import { type DetectedHistory, readHistory } from './read-history';
 import { type ReplayOptions, replayTrace } from './replay-trace';
 
+type ReplayResult = DetectedHistory & { error?: string };
+
 const USAGE =
   'Usage: npm run replay -- INPUT_DIRECTORY OUTPUT_DIRECTORY [--batch-size N] [--restart]';
 
-async function replayFile(path: string, options: ReplayOptions): Promise<DetectedHistory> {
+const INPUT_PATTERN = /\.(csv|json|gpx)$/i;
+/** Labels and earlier outputs may share the directory with the inputs. */
+const RESULT_PATTERN = /(^|\.)(expected|detected)\.json$/i;
+
+async function replayFile(path: string, options: ReplayOptions): Promise<ReplayResult> {
+  const isTrace = parse(path).ext.toLowerCase() === '.csv';
   const connection = new (await initSqlJs()).Database();
   const dependencies = createFakeDependencies({
     connection,
-    time: 0,
+    time: isTrace ? 0 : Date.now(),
     timeZone: 'UTC',
     position: { lat: 0, lon: 0 },
   });
   try {
-    await replayTrace(dependencies, parseTrace(readFileSync(path, 'utf8')), options);
-    return await readHistory(await openDatabase(await dependencies.openSqlDriver()));
+    const database = await openDatabase(await dependencies.openSqlDriver());
+    if (isTrace) await replayTrace(dependencies, parseTrace(readFileSync(path, 'utf8')), options);
+    else await importHistory(database, { fileSystem: diskReader, clock: dependencies.clock }, path);
+    return await readHistory(database);
+  } catch (error) {
+    if (error instanceof ImportError) return { visits: [], trips: [], error: error.message };
+    throw error;
   } finally {
     connection.close();
   }
@@ -44,7 +59,10 @@ async function runReplay(): Promise<void> {
     throw new Error(USAGE);
 
   mkdirSync(outputDirectory, { recursive: true });
-  for (const fileName of readdirSync(inputDirectory).filter(name => name.endsWith('.csv'))) {
+  const fileNames = readdirSync(inputDirectory).filter(
+    name => INPUT_PATTERN.test(name) && !RESULT_PATTERN.test(name),
+  );
+  for (const fileName of fileNames) {
     const history = await replayFile(join(inputDirectory, fileName), {
       batchSize,
       restartsAfterBatch: values.restart,
@@ -53,7 +71,8 @@ async function runReplay(): Promise<void> {
       join(outputDirectory, `${parse(fileName).name}.detected.json`),
       `${JSON.stringify(history, null, 2)}\n`,
     );
-    console.log(`${fileName}: ${history.visits.length} visits, ${history.trips.length} trips`);
+    const counts = `${history.visits.length} visits, ${history.trips.length} trips`;
+    console.log(`${fileName}: ${history.error ?? counts}`);
   }
 }
 

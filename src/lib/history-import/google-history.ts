@@ -36,8 +36,10 @@ export async function buildGoogleHistory(
 
   for (const points of records.pathPoints.iterateHours()) {
     await yieldIfDue();
-    const unassigned = points.filter(({ ts }) => !includesTime(visits, ts) && !includesTime(trips, ts));
-    records.skipped.unassigned += unassigned.length;
+    const unassigned = points.filter(
+      ({ ts }) => !includesTime(visits, ts) && !includesTime(trips, ts),
+    );
+    records.skipped.unassignedCount += unassigned.length;
   }
   return { visits, trips };
 }
@@ -47,12 +49,14 @@ async function selectVisits(
   { visits: candidates, skipped }: GoogleRecords,
   yieldIfDue: YieldIfDue,
 ): Promise<ImportedVisit[]> {
-  candidates.sort((left, right) => compareRanges(left, right) || left.hierarchyLevel - right.hierarchyLevel);
+  candidates.sort(
+    (left, right) => compareRanges(left, right) || left.hierarchyLevel - right.hierarchyLevel,
+  );
   const visits: ImportedVisit[] = [];
   for (const candidate of candidates) {
     await yieldIfDue();
     const visit = clipSpan(candidate, visits[visits.length - 1]?.end ?? -Infinity, Infinity);
-    if (visit === null) skipped.nested += 1;
+    if (visit === null) skipped.nestedCount += 1;
     else visits.push(toImportedVisit(visit));
   }
   return visits;
@@ -69,7 +73,7 @@ async function groupJourneys(
     await yieldIfDue();
     const leg = clipActivity(activity, previousEnd, visits);
     if (leg === null) {
-      skipped.nested += 1;
+      skipped.nestedCount += 1;
       continue;
     }
     const followsVisit = (findRangeBefore(visits, leg.start)?.end ?? -Infinity) > previousEnd;

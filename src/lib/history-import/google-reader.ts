@@ -24,7 +24,8 @@ export function createGoogleReader(shape: keyof typeof RECORD_PATHS, now: number
 
   function checkRootKey(key: unknown): void {
     hasSegmentsKey ||= key === 'semanticSegments';
-    if (!hasSegmentsKey && TAKEOUT_KEYS.includes(String(key))) throw new ImportError('olderTakeout');
+    if (!hasSegmentsKey && TAKEOUT_KEYS.includes(String(key)))
+      throw new ImportError('olderTakeout');
   }
 
   parser.onToken = ({ token, value }) => {
@@ -54,8 +55,8 @@ export function createGoogleReader(shape: keyof typeof RECORD_PATHS, now: number
 
       const points = [pathPoints, rawPositions].find(store => !store.isEmpty());
       if (points !== undefined) return detectHistory(points, yieldIfDue);
-      if (skipped.misdated > 0) throw new ImportError('implausibleDates');
-      const isEmptyList = shape === 'ios' && skipped.incomplete === 0;
+      if (skipped.misdatedCount > 0) throw new ImportError('implausibleDates');
+      const isEmptyList = shape === 'ios' && skipped.incompleteCount === 0;
       const isExport = hasSegmentsKey || recordCount > 0 || isEmptyList;
       throw new ImportError(isExport ? 'noRecords' : 'unrecognized');
     },

@@ -38,17 +38,21 @@ export function createGoogleRecords(): GoogleRecords {
 export function addSegment(records: GoogleRecords, value: unknown, now: number): boolean {
   const segment = segmentSchema.safeParse(value).data;
   if (segment === undefined) {
-    records.skipped.incomplete += 1;
+    records.skipped.incompleteCount += 1;
     return false;
   }
 
-  function addPart<Part>(parts: (ImportedSpan & Part)[], schema: z.ZodType<Part>, input: unknown): void {
+  function addPart<Part>(
+    parts: (ImportedSpan & Part)[],
+    schema: z.ZodType<Part>,
+    input: unknown,
+  ): void {
     const span = spanSchema.safeParse(value).data;
     const part = schema.safeParse(input).data;
     if (span === undefined || part === undefined || span.end <= span.start)
-      records.skipped.incomplete += 1;
+      records.skipped.incompleteCount += 1;
     else if (!isImportableTime(span.start, now) || !isImportableTime(span.end, now))
-      records.skipped.misdated += 1;
+      records.skipped.misdatedCount += 1;
     else parts.push({ ...span, ...part });
   }
 
@@ -81,7 +85,7 @@ function addPathPoint(
   const entry = pathPointSchema.safeParse(value).data;
   const offsetMs = Math.round((entry?.durationMinutesOffsetFromStartTime ?? NaN) * MINUTE_MS);
   const ts = entry?.time?.time ?? segmentStart + offsetMs;
-  if (entry === undefined || Number.isNaN(ts)) skipped.incomplete += 1;
-  else if (!isImportableTime(ts, now)) skipped.misdated += 1;
+  if (entry === undefined || Number.isNaN(ts)) skipped.incompleteCount += 1;
+  else if (!isImportableTime(ts, now)) skipped.misdatedCount += 1;
   else pathPoints.addPoint({ ...entry.point, ts, speedMps: null, segmentIndex: 0 });
 }

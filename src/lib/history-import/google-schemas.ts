@@ -8,7 +8,8 @@ import type { ImportedSpan } from './types';
 // Each schema accepts both the Android and the iOS spelling, because real files mix them.
 
 /** `48.85°, 2.35°` or `geo:48.85,2.35`. The degree sign may be missing or mis-encoded. */
-const COORDINATE_PATTERN = /^\s*(?:geo:)?([+-]?\d+(?:\.\d+)?)[^\d,]*,\s*([+-]?\d+(?:\.\d+)?)[^\d,]*$/;
+const COORDINATE_PATTERN =
+  /^\s*(?:geo:)?([+-]?\d+(?:\.\d+)?)[^\d,]*,\s*([+-]?\d+(?:\.\d+)?)[^\d,]*$/;
 
 function rejectValue(context: z.RefinementCtx, input: string): never {
   context.issues.push({ code: 'custom', input });

@@ -1,5 +1,10 @@
 import { createId } from '@/lib/create-id';
-import { AUTOMATIC_TRANSPORTS, type AutomaticTransport, classifySpeed, isUnrecordedFlight } from '@/lib/detection/transport';
+import {
+  AUTOMATIC_TRANSPORTS,
+  type AutomaticTransport,
+  classifySpeed,
+  isUnrecordedFlight,
+} from '@/lib/detection/transport';
 import { createSampleAt, splitIntoSections } from '@/lib/detection/trip-builder';
 import type { DraftPoint, Sample } from '@/lib/detection/types';
 import { getDistanceM } from '@/lib/geo/coordinate';

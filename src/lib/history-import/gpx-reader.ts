@@ -29,9 +29,9 @@ export function createGpxReader(now: number): HistoryReader {
   function addPoint({ lat, lon, time, speed }: PointElement): void {
     const coordinate = { lat: parseDecimal(lat), lon: parseDecimal(lon) };
     const ts = parseTimestamp(time ?? '')?.time;
-    if (!time?.trim()) skipped.untimed += 1;
-    else if (ts === undefined || !isValidCoordinate(coordinate)) skipped.incomplete += 1;
-    else if (!isImportableTime(ts, now)) skipped.misdated += 1;
+    if (!time?.trim()) skipped.untimedCount += 1;
+    else if (ts === undefined || !isValidCoordinate(coordinate)) skipped.incompleteCount += 1;
+    else if (!isImportableTime(ts, now)) skipped.misdatedCount += 1;
     else points.addPoint({ ...coordinate, ts, speedMps: parseDecimal(speed), segmentIndex });
   }
 
@@ -46,7 +46,7 @@ export function createGpxReader(now: number): HistoryReader {
     content = '';
     if (name === 'trkseg') segmentIndex += 1;
     if (name === 'trkpt') element = { lat: attributes.lat, lon: attributes.lon };
-    if (name === 'wpt' || name === 'rtept') skipped.planned += 1;
+    if (name === 'wpt' || name === 'rtept') skipped.plannedCount += 1;
     if (name === 'trkpt' || name === 'wpt' || name === 'rtept') recordCount += 1;
   });
   parser.on('text', text => (content += text));
@@ -71,7 +71,7 @@ export function createGpxReader(now: number): HistoryReader {
       if (!hasRoot) throw new ImportError('truncated');
       refuseOnParseError('truncated', () => parser.close());
       if (points.isEmpty())
-        throw new ImportError(skipped.misdated > 0 ? 'implausibleDates' : 'noTimedPoints');
+        throw new ImportError(skipped.misdatedCount > 0 ? 'implausibleDates' : 'noTimedPoints');
       return detectHistory(points, yieldIfDue);
     },
   };

@@ -41,21 +41,28 @@ export interface ImportedHistory {
 /** How many of the file's records were left out, by reason. */
 export interface SkippedCounts {
   /** A time or position is missing or unreadable. */
-  incomplete: number;
+  incompleteCount: number;
   /** Dated in the future or before `EARLIEST_YEAR`. */
-  misdated: number;
+  misdatedCount: number;
   /** A Google visit or activity whose time another one covers. */
-  nested: number;
+  nestedCount: number;
   /** Google route points outside every visit and activity. */
-  unassigned: number;
+  unassignedCount: number;
   /** GPX track points without a time. */
-  untimed: number;
+  untimedCount: number;
   /** GPX waypoints and points of planned routes. */
-  planned: number;
+  plannedCount: number;
 }
 
 export function createSkippedCounts(): SkippedCounts {
-  return { incomplete: 0, misdated: 0, nested: 0, unassigned: 0, untimed: 0, planned: 0 };
+  return {
+    incompleteCount: 0,
+    misdatedCount: 0,
+    nestedCount: 0,
+    unassignedCount: 0,
+    untimedCount: 0,
+    plannedCount: 0,
+  };
 }
 
 /** A streaming parser for one format. Its methods throw `ImportError` to refuse the file. */
