@@ -1,3 +1,4 @@
+import { ImportScreen } from '@/screens/history-import/ImportScreen';
 import { Stack } from './stack';
 
-export const importRoutes = <Stack.Group>{null}</Stack.Group>;
+export const importRoutes = <Stack.Screen name="Import" component={ImportScreen} />;

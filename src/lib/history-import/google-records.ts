@@ -42,7 +42,7 @@ export function addSegment(records: GoogleRecords, value: unknown, now: number):
     return false;
   }
 
-  function addPart<Part>(
+  function addPart<Part extends object>(
     parts: (ImportedSpan & Part)[],
     schema: z.ZodType<Part>,
     input: unknown,
@@ -53,7 +53,7 @@ export function addSegment(records: GoogleRecords, value: unknown, now: number):
       records.skipped.incompleteCount += 1;
     else if (!isImportableTime(span.start, now) || !isImportableTime(span.end, now))
       records.skipped.misdatedCount += 1;
-    else parts.push({ ...span, ...part });
+    else parts.push(Object.assign(span, part));
   }
 
   if (segment.visit) addPart(records.visits, visitSchema, segment.visit);
@@ -68,12 +68,7 @@ export function addSegment(records: GoogleRecords, value: unknown, now: number):
 export function addRawSignal({ rawPositions }: GoogleRecords, value: unknown, now: number): void {
   const position = rawPositionSchema.safeParse(value).data?.position;
   if (position === undefined || !isImportableTime(position.timestamp.time, now)) return;
-  rawPositions.addPoint({
-    ...position.LatLng,
-    ts: position.timestamp.time,
-    speedMps: position.speedMetersPerSecond ?? null,
-    segmentIndex: 0,
-  });
+  rawPositions.addPoint(position.LatLng, position.timestamp.time, position.speedMetersPerSecond);
 }
 
 function addPathPoint(
@@ -87,5 +82,5 @@ function addPathPoint(
   const ts = entry?.time?.time ?? segmentStart + offsetMs;
   if (entry === undefined || Number.isNaN(ts)) skipped.incompleteCount += 1;
   else if (!isImportableTime(ts, now)) skipped.misdatedCount += 1;
-  else pathPoints.addPoint({ ...entry.point, ts, speedMps: null, segmentIndex: 0 });
+  else pathPoints.addPoint(entry.point, ts);
 }

@@ -73,7 +73,8 @@ export const visitSchema = z
     }),
   })
   .transform(({ hierarchyLevel, topCandidate }) => ({
-    ...topCandidate.placeLocation,
+    lat: topCandidate.placeLocation.lat,
+    lon: topCandidate.placeLocation.lon,
     hierarchyLevel: hierarchyLevel ?? 0,
     googlePlaceId: topCandidate.placeId || topCandidate.placeID || null,
     semanticType: topCandidate.semanticType ?? '',

@@ -32,7 +32,7 @@ export function createGpxReader(now: number): HistoryReader {
     if (!time?.trim()) skipped.untimedCount += 1;
     else if (ts === undefined || !isValidCoordinate(coordinate)) skipped.incompleteCount += 1;
     else if (!isImportableTime(ts, now)) skipped.misdatedCount += 1;
-    else points.addPoint({ ...coordinate, ts, speedMps: parseDecimal(speed), segmentIndex });
+    else points.addPoint(coordinate, ts, parseDecimal(speed), segmentIndex);
   }
 
   parser.on('error', error => {

@@ -1,4 +1,5 @@
 import type { Sample } from '@/lib/detection/types';
+import type { Coordinate } from '@/lib/geo/coordinate';
 import type { TimeRange } from '@/lib/time/days';
 import { HOUR_MS } from '@/lib/time/durations';
 
@@ -9,7 +10,8 @@ export interface TrackPoint extends Sample {
 
 /** Takes points in any order and returns them in time order; equal times keep file order. */
 export interface PointStore {
-  addPoint(point: Omit<TrackPoint, 'accuracyM' | 'event'>): void;
+  /** An unknown `speedMps` is NaN. */
+  addPoint(coordinate: Coordinate, ts: number, speedMps?: number, segmentIndex?: number): void;
   /** The points from `start` to `end`, both included. */
   listPoints(range: TimeRange): TrackPoint[];
   /** All points, an hour at a time. */
@@ -40,9 +42,9 @@ export function createPointStore(): PointStore {
   }
 
   return {
-    addPoint({ ts, lat, lon, speedMps, segmentIndex }) {
+    addPoint({ lat, lon }, ts, speedMps = NaN, segmentIndex = 0) {
       const values = valuesByHour.get(getHour(ts)) ?? [];
-      values.push(ts, lat, lon, speedMps ?? NaN, segmentIndex);
+      values.push(ts, lat, lon, speedMps, segmentIndex);
       valuesByHour.set(getHour(ts), values);
     },
     listPoints({ start, end }) {

@@ -1,11 +1,15 @@
 import type { DayKey } from '@/lib/time/days';
+import type { RefusalReason } from './import-error';
 import type { SkippedCounts } from './types';
 
 export interface ImportProgress {
   stage: 'reading' | 'analyzing' | 'saving';
-  /** Of the whole import, from 0 to 1. */
-  fraction: number;
+  /** A whole number, for the whole import. */
+  percent: number;
 }
+
+/** `storageFailed` is any error in reading the file or writing the database. */
+export type ImportFailure = RefusalReason | 'storageFailed';
 
 export interface ImportSummary {
   visitCount: number;

@@ -9,8 +9,8 @@ import { fitHistory } from './fit-history';
 import { type FileReader, readHistoryFile } from './read-file';
 import { writeHistory } from './write-history';
 
-/** The part of the whole import's time that reading takes. */
-const READING_SHARE = 0.7;
+/** Where each stage starts and ends, in proportion to the time that it takes. */
+const STAGE_PERCENTS = { reading: [0, 70], analyzing: [70, 80], saving: [80, 100] } as const;
 
 export interface ImportOptions {
   signal?: AbortSignal;
@@ -28,12 +28,13 @@ export async function importHistory(
   { signal, onProgress }: ImportOptions = {},
 ): Promise<ImportSummary> {
   const yieldIfDue = createTimeSlicer(signal);
+  const reportProgress = createProgressReporter(onProgress);
   const reader = await readHistoryFile(fileSystem, path, {
     now: clock.getTime(),
     yieldIfDue,
-    onProgress: fraction => onProgress?.({ stage: 'reading', fraction: fraction * READING_SHARE }),
+    onProgress: fraction => reportProgress('reading', fraction),
   });
-  onProgress?.({ stage: 'analyzing', fraction: READING_SHARE });
+  reportProgress('analyzing', 0);
   const history = await reader.finish(yieldIfDue);
 
   return database.runTransaction(async transaction => {
@@ -44,11 +45,7 @@ export async function importHistory(
       {
         deviceTimeZone: clock.getTimeZone(),
         yieldIfDue,
-        onProgress: fraction =>
-          onProgress?.({
-            stage: 'saving',
-            fraction: READING_SHARE + fraction * (1 - READING_SHARE),
-          }),
+        onProgress: fraction => reportProgress('saving', fraction),
       },
     );
     const days = await findDays(transaction, { visits, trips });
@@ -62,6 +59,20 @@ export async function importHistory(
       skipped: { ...conflictCounts, ...reader.skipped },
     };
   });
+}
+
+/** Calls `onProgress` only when the whole percentage or the stage changes. */
+function createProgressReporter(
+  onProgress: ImportOptions['onProgress'],
+): (stage: ImportProgress['stage'], fraction: number) => void {
+  let previous: ImportProgress | undefined;
+  return (stage, fraction) => {
+    const [from, to] = STAGE_PERCENTS[stage];
+    const percent = Math.floor(from + (to - from) * fraction);
+    if (previous?.stage === stage && previous.percent === percent) return;
+    previous = { stage, percent };
+    onProgress?.(previous);
+  };
 }
 
 /** The local days on which the first and the last record of `history` start. It must be stored. */
