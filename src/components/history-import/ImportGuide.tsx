@@ -33,7 +33,12 @@ export function ImportGuide(): ReactElement {
         {STEPS.map((step, index) => (
           <View key={step} accessible className="flex-row gap-3">
             <View className="h-[26px] w-[26px] items-center justify-center rounded-full bg-accent">
-              <Text variant="secondary" tone="primary" allowFontScaling={false} className="font-bold">
+              <Text
+                variant="secondary"
+                tone="primary"
+                allowFontScaling={false}
+                className="font-bold"
+              >
                 {index + 1}
               </Text>
             </View>

@@ -52,7 +52,11 @@ export function ImportScreen(): ReactElement {
       )}
       {state.status === 'running' && (
         <>
-          <ImportProgressView fileName={state.fileName} progress={state.progress} onCancel={cancel} />
+          <ImportProgressView
+            fileName={state.fileName}
+            progress={state.progress}
+            onCancel={cancel}
+          />
           <ConfirmSheet
             isOpen={leavePrompt.isOpen}
             isDestructive

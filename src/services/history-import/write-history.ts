@@ -1,8 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Queryable } from '@/db/database';
 import { insertRows } from '@/db/insert-rows';
 import { coverCells } from '@/db/repositories/covered-cells';
-import { tags, tripCells, trips, visits } from '@/db/schema';
+import { calendarChanges, tags, tripCells, trips, visits } from '@/db/schema';
 import type { YieldIfDue } from '@/lib/async/time-slicer';
 import { createId } from '@/lib/create-id';
 import type { BuiltInTransport } from '@/lib/detection/transport';
@@ -96,6 +96,9 @@ async function writeVisits(
       });
     }
     await insertRows(database, visits, rows);
+    // With calendar sync on, a trigger has queued an event for each visit. An import adds none.
+    const visitIds = batch.map(visit => visit.id);
+    await database.delete(calendarChanges).where(inArray(calendarChanges.visitId, visitIds));
     context.onBatchWritten(batch.length);
   }
   return placeIds.size;
