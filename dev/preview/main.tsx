@@ -3,6 +3,7 @@ import '@infolektuell/noto-color-emoji/index.css';
 import '../../global.css';
 import './preview.css';
 import { createRoot } from 'react-dom/client';
+import { TextInput } from 'react-native';
 import { createI18n } from '@/locales/create-i18n';
 import { createRuntime, type Runtime } from '@/runtime/runtime';
 import { App } from '../../App';
@@ -16,6 +17,9 @@ declare global {
     preview: { phone: FakeDependencies; runtime: Runtime };
   }
 }
+
+// The bottom sheet calls this method, which react-native-web has only under its former name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
 const phone = await createPreviewPhone(new URLSearchParams(location.search));
 const runtime = createRuntime(phone, createI18n());

@@ -38,6 +38,11 @@ body * {
   outline: none;
 }
 
+/* A phone's multiline field grows with its text. */
+#phone textarea {
+  field-sizing: content;
+}
+
 #panel {
   display: none;
 }

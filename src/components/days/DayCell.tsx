@@ -11,6 +11,8 @@ interface DayCellProps {
   day: DayKey;
   today: DayKey;
   isSelected: boolean;
+  /** Between the two selected ends of a range. */
+  isInRange?: boolean;
   isRecorded: boolean;
   showsWeekday?: boolean;
   onSelect: (day: DayKey) => void;
@@ -20,6 +22,7 @@ export function DayCell({
   day,
   today,
   isSelected,
+  isInRange = false,
   isRecorded,
   showsWeekday = false,
   onSelect,
@@ -40,6 +43,7 @@ export function DayCell({
       <View
         className={mergeClasses(
           'min-h-11 w-full max-w-11 items-center justify-center rounded-2xl py-1.5',
+          isInRange && 'bg-accent',
           isSelected && 'bg-primary',
         )}
       >

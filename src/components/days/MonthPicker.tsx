@@ -96,7 +96,8 @@ export function MonthPicker({
                   key={day}
                   day={day}
                   today={today}
-                  isSelected={day >= selectedDay && day <= lastSelectedDay}
+                  isSelected={day === selectedDay || day === lastSelectedDay}
+                  isInRange={day > selectedDay && day < lastSelectedDay}
                   isRecorded={recordedDays.includes(day)}
                   onSelect={onSelect}
                 />

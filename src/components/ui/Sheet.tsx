@@ -55,6 +55,7 @@ function SheetPanel({
   onClose,
   title,
   isTall = false,
+  footer,
   children,
 }: SheetProps): ReactElement {
   const colors = useThemeColors();
@@ -102,6 +103,14 @@ function SheetPanel({
           {children}
         </View>
       </BottomSheetScrollView>
+      {footer ? (
+        <View
+          className="border-t border-border px-4 pt-2.5"
+          style={{ paddingBottom: Math.max(insets.bottom, 14) }}
+        >
+          {footer}
+        </View>
+      ) : null}
     </BottomSheet>
   );
 }
