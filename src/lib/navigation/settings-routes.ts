@@ -1,4 +1,6 @@
 export type SettingsRouteParams = {
   Settings: undefined;
   Privacy: undefined;
+  About: undefined;
+  Licenses: undefined;
 };

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LocationStep } from '@/components/onboarding/LocationStep';
+import { PermissionsStep } from '@/components/onboarding/PermissionsStep';
 import { WelcomeStep } from '@/components/onboarding/WelcomeStep';
+import { StorageStep } from '@/components/storage/StorageStep';
 import { mergeClasses } from '@/components/ui/theme';
 import { useAndroidBackButton } from '@/components/ui/use-android-back-button';
 import { useSetOnboarded } from '@/hooks/use-onboarding';
 
-const STEPS = [WelcomeStep, LocationStep];
+const STEPS = [WelcomeStep, LocationStep, PermissionsStep, StorageStep];
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
