@@ -1,7 +1,7 @@
 // Checks what can be checked without Xcode or the Android SDK. None of this type-checks native code.
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import { parse as parseProject } from '@bacons/xcode/json';
@@ -9,6 +9,36 @@ import { parse as parseProject } from '@bacons/xcode/json';
 const CODEGEN_DIRECTORY = '.cache/codegen';
 const PROJECT_PATH = 'ios/Roamleaf.xcodeproj/project.pbxproj';
 
+const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const KOTLIN_DIRECTORY = 'android/app/src/main/java/app/roamleaf';
+/** The directories whose Swift files each target must compile. */
+const TARGET_DIRECTORIES = {
+  Roamleaf: ['ios/Roamleaf', 'ios/Shared'],
+  RoamleafWidgets: ['ios/RoamleafWidgets', 'ios/Shared'],
+};
+/** Values that TypeScript and native code each spell out, with the files that must agree on them. */
+const SHARED_VALUES = [
+  {
+    pattern: /group\.app\.[\w.]+/,
+    paths: [
+      'src/adapters/widgets/shared-directory.ts',
+      'ios/Shared/SharedStorage.swift',
+      'ios/Roamleaf/Roamleaf.entitlements',
+      'ios/RoamleafWidgets/RoamleafWidgets.entitlements',
+    ],
+  },
+  {
+    pattern: /(?<=(SNAPSHOT_VERSION|supportedVersion) = )\d+/,
+    paths: ['src/lib/widgets/snapshot.ts', 'ios/Shared/WidgetSnapshot.swift'],
+  },
+  {
+    pattern:
+      /(?<=LINK_PREFIX = '|android:scheme="|CFBundleURLSchemes<\/key>\s+<array>\s+<string>)\w+/,
+    paths: ['src/lib/navigation/links.ts', MANIFEST_PATH, 'ios/Roamleaf/Info.plist'],
+  },
+];
+
+const readText = path => readFileSync(path, 'utf8');
 const runCommand = (command, ...args) =>
   execFileSync(command, args, { encoding: 'utf8', maxBuffer: 2 ** 26 });
 const listFiles = (...patterns) =>
@@ -18,7 +48,7 @@ const listFiles = (...patterns) =>
 
 function checkAutolinking() {
   const { dependencies } = JSON.parse(runCommand('npx', 'react-native', 'config'));
-  const packageNames = Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies);
+  const packageNames = Object.keys(JSON.parse(readText('package.json')).dependencies);
   const hasNativeCode = name =>
     ['android', 'ios'].some(directory => existsSync(join('node_modules', name, directory)));
   return packageNames
@@ -42,26 +72,102 @@ function checkCodegen() {
   return [];
 }
 
+/** Compares each module's method names with the generated specification; types stay unchecked. */
+function checkModuleMethods() {
+  const { modulesProvider } = JSON.parse(readText('package.json')).codegenConfig.ios;
+  return Object.entries(modulesProvider).flatMap(([moduleName, className]) => {
+    const specPath = runCommand('find', CODEGEN_DIRECTORY, '-name', `Native${moduleName}Spec.java`);
+    const methodNames = readText(specPath.split('\n')[0]).match(
+      /(?<=public abstract \S+ )\w+(?=\()/g,
+    );
+    const implementations = [
+      [`ios/RoamleafModules/${className}.mm`, '- (void)'],
+      [`${KOTLIN_DIRECTORY}/${moduleName.replace('Roamleaf', '')}Module.kt`, 'override fun '],
+    ];
+    return implementations.flatMap(([path, prefix]) =>
+      methodNames
+        .filter(name => !readText(path).includes(prefix + name))
+        .map(name => `${path} does not implement ${name}`),
+    );
+  });
+}
+
 function checkXcodeProject() {
-  const source = readFileSync(PROJECT_PATH, 'utf8');
-  const { objects } = parseProject(source);
-  const danglingIds = [
-    ...new Set(JSON.stringify(objects).match(/(?<=")[0-9A-FX]{24}(?=")/g)),
-  ].filter(id => !(id in objects));
-  // The modules pod lists its sources by pattern.
-  const unlistedFiles = listFiles('ios/*.swift', ':!ios/RoamleafModules').filter(
-    path => !source.includes(path.split('/').at(-1)),
+  const { objects } = parseProject(readText(PROJECT_PATH));
+  return [...new Set(JSON.stringify(objects).match(/(?<=")[0-9A-FX]{24}(?=")/g))]
+    .filter(id => !(id in objects))
+    .map(id => `${PROJECT_PATH} refers to the missing object ${id}`);
+}
+
+function checkXcodeTargets() {
+  const { objects } = parseProject(readText(PROJECT_PATH));
+  const findTarget = name =>
+    Object.values(objects).find(object => object.isa === 'PBXNativeTarget' && object.name === name);
+  const listBuildFiles = (targetName, phaseType) =>
+    findTarget(targetName)
+      .buildPhases.filter(id => objects[id].isa === phaseType)
+      .flatMap(id => objects[id].files)
+      .map(id => basename(objects[objects[id].fileRef].path));
+
+  const problems = Object.entries(TARGET_DIRECTORIES).flatMap(([name, directories]) =>
+    listFiles(...directories.map(directory => `${directory}/*.swift`))
+      .filter(path => !listBuildFiles(name, 'PBXSourcesBuildPhase').includes(basename(path)))
+      .map(path => `The target ${name} does not compile ${path}`),
   );
-  return [
-    ...danglingIds.map(id => `${PROJECT_PATH} refers to the missing object ${id}`),
-    ...unlistedFiles.map(path => `${path} is not in the Xcode project`),
-  ];
+  if (!listBuildFiles('Roamleaf', 'PBXCopyFilesBuildPhase').includes('RoamleafWidgets.appex'))
+    problems.push('The target Roamleaf does not embed RoamleafWidgets.appex');
+
+  const allSettings = Object.keys(TARGET_DIRECTORIES)
+    .flatMap(name => objects[findTarget(name).buildConfigurationList].buildConfigurations)
+    .map(id => objects[id].buildSettings);
+  for (const key of ['MARKETING_VERSION', 'CURRENT_PROJECT_VERSION']) {
+    if (new Set(allSettings.map(settings => settings[key])).size > 1)
+      problems.push(`${key} differs between the targets`);
+  }
+  for (const key of ['INFOPLIST_FILE', 'CODE_SIGN_ENTITLEMENTS']) {
+    if (!allSettings.every(settings => existsSync(`ios/${settings[key]}`)))
+      problems.push(`${key} names a missing file`);
+  }
+  return problems;
+}
+
+function checkSharedValues() {
+  return SHARED_VALUES.flatMap(({ pattern, paths }) => {
+    const values = paths.map(path => readText(path).match(pattern)?.[0]);
+    const isConsistent = values.every(value => value !== undefined && value === values[0]);
+    return isConsistent ? [] : [`${paths.join(', ')} disagree: ${values.join(', ')}`];
+  });
+}
+
+function checkAndroidComponents() {
+  const manifest = readText(MANIFEST_PATH);
+  const problems = manifest
+    .match(/(?<=<(application|activity|receiver)\s+android:name="\.)\w+/g)
+    .filter(name => !existsSync(`${KOTLIN_DIRECTORY}/${name}.kt`))
+    .map(name => `${MANIFEST_PATH} names the missing class ${name}`);
+  if (!/"\.ShortcutActivity"[^>]*android:exported="false"/.test(manifest))
+    problems.push('ShortcutActivity writes commands, so it must have android:exported="false"');
+  return problems;
+}
+
+/** Parses the Java files that patch-package changes. It needs a JDK, and is skipped without one. */
+function checkPatchedJavaSyntax() {
+  const paths = listFiles('patches/*.patch').flatMap(
+    path => readText(path).match(/(?<=^\+\+\+ b\/)\S+\.java/gm) ?? [],
+  );
+  const { error, status, stderr } = spawnSync(
+    'javac',
+    ['-proc:none', '-XDshould-stop.ifNoError=PARSE', ...paths],
+    { encoding: 'utf8' },
+  );
+  if (error?.code === 'ENOENT') return null;
+  return status === 0 ? [] : [stderr];
 }
 
 function checkSwiftSyntax() {
   registerDynamicLanguage({ swift });
   const hasError = path =>
-    parse('swift', readFileSync(path, 'utf8'))
+    parse('swift', readText(path))
       .root()
       .find({ rule: { kind: 'ERROR' } }) !== null;
   return listFiles('ios/*.swift')
@@ -91,11 +197,16 @@ function checkPropertyListsAndXml() {
 for (const check of [
   checkAutolinking,
   checkCodegen,
+  checkModuleMethods,
   checkXcodeProject,
+  checkXcodeTargets,
+  checkSharedValues,
+  checkAndroidComponents,
+  checkPatchedJavaSyntax,
   checkSwiftSyntax,
   checkPropertyListsAndXml,
 ]) {
   const problems = check();
-  console.log(`${check.name}: ${problems.length === 0 ? 'ok' : problems.join('\n')}`);
-  if (problems.length > 0) process.exitCode = 1;
+  console.log(`${check.name}: ${problems === null ? 'skipped' : problems.join('\n') || 'ok'}`);
+  if (problems?.length > 0) process.exitCode = 1;
 }
