@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { PortalHost } from '@rn-primitives/portal';
 import type { ReactElement } from 'react';
+import { MissingPlaceSheet } from '@/components/shortcuts/MissingPlaceSheet';
 import { useThemeColors } from '@/components/ui/theme';
 import { useDependencies } from '@/hooks/contexts';
 import { useLifecycle } from '@/hooks/use-startup';
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactElement {
         {storageRoutes}
         {importRoutes}
       </Stack.Navigator>
+      <MissingPlaceSheet />
       <PortalHost />
     </NavigationContainer>
   );

@@ -90,7 +90,7 @@ describe('Start manual visit here', () => {
 
   it('ends the previous visit at a departure that was not confirmed yet', async () => {
     const recorder = await startOpenVisit();
-    recorder.phone.locationSource.moveTo(createCoordinate(252), 1.4);
+    recorder.phone.locationSource.moveTo(createCoordinate(260), 1.4);
 
     await runShortcut(recorder, 'startVisit');
 

@@ -1,10 +1,14 @@
-import { and, between, desc, eq, gt, lt, lte } from 'drizzle-orm';
+import { and, between, desc, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import type { Sample } from '@/lib/detection/types';
 import type { CommandOutcome, ShortcutCommand } from '@/lib/shortcuts/commands';
 import type { TimeRange } from '@/lib/time/days';
+import { DAY_MS } from '@/lib/time/durations';
 import type { Queryable } from '../database';
 import { locationSamples, shortcutCommands, type Trip, trips, type Visit, visits } from '../schema';
-import { isLiveVisit } from './visits';
+import { isLiveVisit, isVisitAround } from './visits';
+
+const SUGGESTION_WINDOW_MS = 14 * DAY_MS;
+const SUGGESTION_COUNT = 12;
 
 export async function findCommandOutcome(
   database: Queryable,
@@ -107,4 +111,18 @@ export async function findNextStart(database: Queryable, time: number): Promise<
     .limit(1);
   const starts = [...nextVisits, ...nextTrips].map(({ start }) => start);
   return starts.length === 0 ? null : Math.min(...starts);
+}
+
+/** The places of the visits near `time`, starting with the nearest. */
+export async function listPlaceIdsAround(database: Queryable, time: number): Promise<string[]> {
+  const rows = await database
+    .select({ placeId: visits.placeId })
+    .from(visits)
+    .where(isVisitAround({ start: time - SUGGESTION_WINDOW_MS, end: time + SUGGESTION_WINDOW_MS }))
+    .groupBy(visits.placeId)
+    .orderBy(
+      sql`min(max(${visits.start} - ${time}, ${time} - coalesce(${visits.end}, ${time}), 0))`,
+    )
+    .limit(SUGGESTION_COUNT);
+  return rows.map(row => row.placeId);
 }

@@ -1,7 +1,9 @@
+import type { WidgetConfig } from '@/lib/widgets/widget-config';
+
 export type WidgetsRouteParams = {
   Widgets: undefined;
-  /** Without `configId`, it creates a widget. */
-  WidgetEditor: { configId?: string };
+  /** Without `config`, it creates a widget. */
+  WidgetEditor: { config?: WidgetConfig };
   Shortcuts: undefined;
   TodaySummary: undefined;
 };
