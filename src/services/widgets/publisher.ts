@@ -27,6 +27,7 @@ export function createWidgetPublisher(
   const { clock, widgetHost } = dependencies;
   const mutex = new Mutex();
   let publishedJson: string | null = null;
+  let waitingRun: Promise<void> | null = null;
 
   const getForecast = (): SnapshotSource['forecast'] =>
     createForecast(getDayInZone(clock.getTime(), clock.getTimeZone()), clock.getTimeZone());
@@ -50,11 +51,15 @@ export function createWidgetPublisher(
   return {
     loadSnapshot: async () => toSnapshot(await loadSource()),
     publish: () => mutex.runExclusive(async () => publishSource(await loadSource())),
-    publishIfChanged: () =>
-      mutex.runExclusive(async () => {
+    publishIfChanged() {
+      // A run that has not started yet will see this change too.
+      waitingRun ??= mutex.runExclusive(async () => {
+        waitingRun = null;
         const source = await loadSource();
         if (JSON.stringify(source) !== publishedJson) await publishSource(source);
-      }),
+      });
+      return waitingRun;
+    },
     publishBlank: () =>
       mutex.runExclusive(() => publishSource({ forecast: getForecast(), widgets: [], days: [] })),
   };
