@@ -1,3 +1,6 @@
+import { BrowserDateTimePicker } from '../pickers/BrowserDateTimePicker';
 import type { PreviewSetup } from './setup';
 
-export async function setUpEditing(_setup: PreviewSetup): Promise<void> {}
+export async function setUpEditing({ phone }: PreviewSetup): Promise<void> {
+  phone.DateTimePicker = BrowserDateTimePicker;
+}

@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
+import { Platform } from 'react-native';
 import type { EditingDependencies } from '@/lib/interfaces/editing';
+import { DialogPicker, InlinePicker } from './date-time-pickers';
 
 export function createEditingAdapters(_t: TFunction): EditingDependencies {
-  return {};
+  return { DateTimePicker: Platform.OS === 'android' ? DialogPicker : InlinePicker };
 }

@@ -7,9 +7,11 @@ import type { DayKey } from '@/lib/time/days';
 import { buildTimelineRows, type DayRecords } from '@/lib/timeline/build-rows';
 import { summarizeDay } from '@/lib/timeline/summarize-day';
 import type { TimelineRow } from '@/lib/timeline/types';
+import { DayMenu } from './DayMenu';
 import { DaySummaryCard } from './DaySummaryCard';
 import { EmptyDay } from './EmptyDay';
 import { GapRow } from './GapRow';
+import { HomeOfferCard } from './HomeOfferCard';
 import { OffsetChangeRow } from './OffsetChangeRow';
 import { TimelineBanners } from './TimelineBanners';
 import { MovingRow, TripRow } from './TripRow';
@@ -27,6 +29,7 @@ export function DayList({ day, records, now, today }: DayListProps): ReactElemen
   const list = useRef<FlashListRef<TimelineRow>>(null);
   const hubInset = useHubInset();
   const rows = buildTimelineRows(day, records, now);
+  const summary = summarizeDay(day, rows);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [day]);
 
   return (
@@ -43,10 +46,16 @@ export function DayList({ day, records, now, today }: DayListProps): ReactElemen
       ListHeaderComponent={
         <View className="gap-2.5 px-4 pb-3">
           <TimelineBanners />
-          {rows.length > 0 && <DaySummaryCard summary={summarizeDay(day, rows)} />}
+          <HomeOfferCard />
+          {rows.length > 0 && (
+            <View>
+              <DaySummaryCard summary={summary} />
+              <DayMenu day={day} hasOpenVisit={summary.visits.some(visit => visit.end === null)} />
+            </View>
+          )}
         </View>
       }
-      ListEmptyComponent={<EmptyDay isToday={day === today} />}
+      ListEmptyComponent={<EmptyDay day={day} isToday={day === today} />}
     />
   );
 }
@@ -60,7 +69,7 @@ function Row({ row, day }: { row: TimelineRow; day: DayKey }): ReactElement {
     case 'moving':
       return <MovingRow span={row.span} />;
     case 'gap':
-      return <GapRow span={row.span} />;
+      return <GapRow span={row.span} day={day} />;
     case 'offsetChange':
       return <OffsetChangeRow changeMin={row.changeMin} />;
   }

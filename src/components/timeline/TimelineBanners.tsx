@@ -1,6 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CalendarNoticeBanner } from '@/components/calendar/CalendarNoticeBanner';
 import { RecordingBanner } from '@/components/recording/RecordingBanner';
 import { Banner } from '@/components/ui/Banner';
 import { useIsOnline } from '@/hooks/use-app-state';
@@ -20,6 +21,7 @@ export function TimelineBanners(): ReactElement {
           message={t('timeline.offline.message')}
         />
       )}
+      <CalendarNoticeBanner />
     </>
   );
 }

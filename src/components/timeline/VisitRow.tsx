@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TagChip } from '@/components/labels/TagChip';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { WeatherBadge } from '@/components/weather/WeatherBadge';
 import { useFormatter } from '@/hooks/contexts';
 import type { DayKey } from '@/lib/time/days';
@@ -19,6 +21,7 @@ interface VisitRowProps {
 
 export function VisitRow({ visit, span, day }: VisitRowProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { startTime, endTime, isCurrent, details } = describeVisit(
     visit,
     span,
@@ -58,8 +61,7 @@ export function VisitRow({ visit, span, day }: VisitRowProps): ReactElement {
     </>
   );
   return (
-    <View
-      accessible
+    <Touchable
       aria-label={t('timeline.visit.label', {
         place: placeName,
         start: startTime,
@@ -67,6 +69,7 @@ export function VisitRow({ visit, span, day }: VisitRowProps): ReactElement {
         details,
       })}
       className="pt-1"
+      onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
     >
       <RowLayout times={times} rail={rail}>
         <View className="flex-row items-start gap-2 pt-0.5">
@@ -91,6 +94,6 @@ export function VisitRow({ visit, span, day }: VisitRowProps): ReactElement {
           </View>
         )}
       </RowLayout>
-    </View>
+    </Touchable>
   );
 }

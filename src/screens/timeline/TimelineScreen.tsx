@@ -1,4 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +12,7 @@ import { DayTitle } from '@/components/timeline/DayTitle';
 import { WeekStrip } from '@/components/timeline/WeekStrip';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { IconButton } from '@/components/ui/IconButton';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SwipeArea } from '@/components/ui/SwipeArea';
 import { FLOATING_SHADOW } from '@/components/ui/theme';
@@ -19,6 +23,7 @@ import { useHomeStore } from '@/stores/home-store';
 
 export function TimelineScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { now, today } = useNow();
   const hubInset = useHubInset();
   const day = useHomeStore(state => state.selectedDay) ?? today;
@@ -28,7 +33,18 @@ export function TimelineScreen(): ReactElement {
 
   return (
     <View className="flex-1 bg-background">
-      <HubHeader title={<DayTitle day={day} today={today} onSelect={showDay} />} />
+      <HubHeader title={<DayTitle day={day} today={today} onSelect={showDay} />}>
+        <IconButton
+          icon={Search}
+          label={t('timeline.search')}
+          onPress={() => navigation.navigate('Search')}
+        />
+        <IconButton
+          icon={Settings}
+          label={t('timeline.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </HubHeader>
       <WeekStrip selectedDay={day} today={today} onSelect={showDay} />
       <SwipeArea style={{ flex: 1 }} onSwipe={direction => showDay(addDays(day, direction))}>
         {query.data ? (
