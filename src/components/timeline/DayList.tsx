@@ -49,7 +49,7 @@ export function DayList({ day, records, now, today }: DayListProps): ReactElemen
           <HomeOfferCard />
           {rows.length > 0 && (
             <View>
-              <DaySummaryCard summary={summary} />
+              <DaySummaryCard day={day} summary={summary} />
               <DayMenu day={day} hasOpenVisit={summary.visits.some(visit => visit.end === null)} />
             </View>
           )}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SleepChip } from '@/components/health/SleepChip';
 import { TagChip } from '@/components/labels/TagChip';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
@@ -72,27 +73,36 @@ export function VisitRow({ visit, span, day }: VisitRowProps): ReactElement {
       onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
     >
       <RowLayout times={times} rail={rail}>
-        <View className="flex-row items-start gap-2 pt-0.5">
-          <Text variant="headline" numberOfLines={2} className="flex-1 text-[16px] leading-[21px]">
-            {placeName}
-          </Text>
-          <WeatherBadge visit={visit} />
-        </View>
-        <Text variant="secondary" tone="muted">
-          {details}
-        </Text>
-        {visit.note !== '' && (
-          <Text variant="secondary" numberOfLines={2} className="mt-1">
-            {visit.note}
-          </Text>
-        )}
-        {visit.tags.length > 0 && (
-          <View className="mt-1.5 flex-row flex-wrap gap-1.5">
-            {visit.tags.map(tag => (
-              <TagChip key={tag.id} tag={tag} />
-            ))}
+        <View className="gap-1.5">
+          <View>
+            <View className="flex-row items-start gap-2 pt-0.5">
+              <Text
+                variant="headline"
+                numberOfLines={2}
+                className="flex-1 text-[16px] leading-[21px]"
+              >
+                {placeName}
+              </Text>
+              <WeatherBadge visit={visit} />
+            </View>
+            <Text variant="secondary" tone="muted">
+              {details}
+            </Text>
+            {visit.note !== '' && (
+              <Text variant="secondary" numberOfLines={2} className="mt-1">
+                {visit.note}
+              </Text>
+            )}
           </View>
-        )}
+          <SleepChip span={span} day={day} />
+          {visit.tags.length > 0 && (
+            <View className="flex-row flex-wrap gap-1.5">
+              {visit.tags.map(tag => (
+                <TagChip key={tag.id} tag={tag} />
+              ))}
+            </View>
+          )}
+        </View>
       </RowLayout>
     </Touchable>
   );
