@@ -10,9 +10,12 @@ function readManifest(directory) {
   return JSON.parse(readFileSync(`${directory}/package.json`, 'utf8'));
 }
 
-/** Joins hard-wrapped lines, so that paragraphs wrap at the width of the screen. */
+/** Drops Markdown heading marks and joins hard-wrapped lines, so that the text fits any screen. */
 function unwrapParagraphs(text) {
-  const paragraphs = text.trim().split(/\n\s*\n/);
+  const paragraphs = text
+    .replace(/^#+ /gm, '')
+    .trim()
+    .split(/\n\s*\n/);
   return paragraphs.map(paragraph => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
 }
 
