@@ -1,7 +1,16 @@
+import { createPhotoStore, type PhotoStore } from '@/services/journal/photo-store';
 import type { FeatureContext, FeatureLifecycle } from './feature';
 
-export type JournalFeature = FeatureLifecycle;
+export type JournalFeature = FeatureLifecycle & PhotoStore;
 
-export function createJournalFeature(_context: FeatureContext): JournalFeature {
-  return {};
+export function createJournalFeature({ database, dependencies }: FeatureContext): JournalFeature {
+  const photoStore = createPhotoStore(database, dependencies);
+  return {
+    ...photoStore,
+    startForegroundWork() {
+      // Collects the files that were left behind when the app last ended.
+      photoStore.scheduleCleanUp();
+      return () => undefined;
+    },
+  };
 }

@@ -1,3 +1,4 @@
 export type JournalRouteParams = {
   TravelogueEditor: { travelogueId: string };
+  TravelogueShare: { travelogueId: string };
 };
