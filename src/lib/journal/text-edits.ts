@@ -1,10 +1,10 @@
 import type { TextEdits, TravelogueContent } from './types';
 
-/** `content` as it is with `edits`. */
-export function applyTextEdits(content: TravelogueContent, edits: TextEdits): TravelogueContent {
+/** `content` as the editor shows it. A stored `untitledTitle` shows as an empty field. */
+export function applyTextEdits(content: TravelogueContent, edits: TextEdits, untitledTitle: string): TravelogueContent {
   return {
     ...content,
-    title: edits.title ?? content.title,
+    title: edits.title ?? (content.title === untitledTitle ? '' : content.title),
     blocks: content.blocks.map(block => {
       const text = edits.blockTexts[block.id];
       return text === undefined || block.type === 'visit' ? block : { ...block, text };

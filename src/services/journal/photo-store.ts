@@ -13,13 +13,21 @@ export const CLEAN_UP_DELAY_MS = 30 * SECOND_MS;
 
 export type PhotoAttacher = (transaction: Queryable, photo: StoredPhoto) => Promise<void>;
 
+export interface StoreResult {
+  storedCount: number;
+  failedCount: number;
+}
+
 /**
  * A file enters the photo directory only inside the transaction that stores its name, and clean-up
  * runs inside a transaction too. Transactions are exclusive, so it never sees a half-added photo.
  */
 export interface PhotoStore {
-  /** Stores `photo` without its metadata. `attachPhoto` must write a row that refers to it. */
-  storePhoto(photo: PickedPhoto, attachPhoto: PhotoAttacher): Promise<void>;
+  /**
+   * Stores each photo without its metadata; one that fails does not stop the others.
+   * `attachPhoto` must write a row that refers to the photo.
+   */
+  storePhotos(photos: PickedPhoto[], attachPhoto: PhotoAttacher): Promise<StoreResult>;
   /**
    * Deletes the files that nothing refers to, `CLEAN_UP_DELAY_MS` after the last call. Call it
    * before removing a reference.
@@ -41,14 +49,27 @@ export function createPhotoStore(
     }
   }
 
+  async function storePhoto(photo: PickedPhoto, attachPhoto: PhotoAttacher): Promise<void> {
+    const jpeg = stripJpegMetadata(await photo.readJpeg());
+    const stored = { photoUri: `${createId()}.jpg`, photoAspectRatio: readJpegAspectRatio(jpeg) };
+    await database.runTransaction(async transaction => {
+      await fileSystem.writeBytes(getPhotoPath(fileSystem, stored.photoUri), jpeg);
+      await attachPhoto(transaction, stored);
+    });
+  }
+
   return {
-    async storePhoto(photo, attachPhoto) {
-      const jpeg = stripJpegMetadata(await photo.readJpeg());
-      const stored = { photoUri: `${createId()}.jpg`, photoAspectRatio: readJpegAspectRatio(jpeg) };
-      await database.runTransaction(async transaction => {
-        await fileSystem.writeBytes(getPhotoPath(fileSystem, stored.photoUri), jpeg);
-        await attachPhoto(transaction, stored);
-      });
+    async storePhotos(photos, attachPhoto) {
+      let failedCount = 0;
+      // One at a time, because a decoded photo takes tens of megabytes.
+      for (const photo of photos) {
+        try {
+          await storePhoto(photo, attachPhoto);
+        } catch {
+          failedCount += 1;
+        }
+      }
+      return { storedCount: photos.length - failedCount, failedCount };
     },
     scheduleCleanUp() {
       cancelCleanUp?.();
