@@ -24,9 +24,14 @@ export function useTravelogue(travelogueId: string): UseQueryResult<TravelogueCo
   );
 }
 
-export function useVisitsInRange({ from, to }: DayRange, isEnabled = true): UseQueryResult<TimelineVisit[]> {
-  return useDatabaseQuery(['travelogueVisits', from, to], database =>
-    loadVisitsInRange(database, { from, to }), { isEnabled }
+export function useVisitsInRange(
+  { from, to }: DayRange,
+  isEnabled = true,
+): UseQueryResult<TimelineVisit[]> {
+  return useDatabaseQuery(
+    ['travelogueVisits', from, to],
+    database => loadVisitsInRange(database, { from, to }),
+    { isEnabled },
   );
 }
 

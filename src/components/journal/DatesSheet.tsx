@@ -21,7 +21,12 @@ export function DatesSheet({ isOpen, onClose, title, ...form }: DatesSheetProps)
   );
 }
 
-function DatesForm({ initialRange, confirmLabel, isBusy, onConfirm }: DatesFormProps): ReactElement {
+function DatesForm({
+  initialRange,
+  confirmLabel,
+  isBusy,
+  onConfirm,
+}: DatesFormProps): ReactElement {
   const [range, setRange] = useState<DayRange>({ from: initialRange.from, to: initialRange.to });
   return (
     <>

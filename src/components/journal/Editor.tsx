@@ -26,7 +26,11 @@ import { VisitPickerSheet } from './VisitPickerSheet';
 
 type OpenSheet = { name: 'cover' | 'dates' | 'visits' } | { name: 'block'; blockId: string };
 
-export function Editor({ storedTravelogue }: { storedTravelogue: TravelogueContent }): ReactElement {
+export function Editor({
+  storedTravelogue,
+}: {
+  storedTravelogue: TravelogueContent;
+}): ReactElement {
   const { t } = useTranslation();
   const editor = useTravelogueEditor(storedTravelogue.id);
   const text = useTravelogueText(storedTravelogue.id);
@@ -51,7 +55,10 @@ export function Editor({ storedTravelogue }: { storedTravelogue: TravelogueConte
   }
 
   return (
-    <Screen isScrollable={false} actions={<EditorActions travelogueId={travelogue.id} text={text} />}>
+    <Screen
+      isScrollable={false}
+      actions={<EditorActions travelogueId={travelogue.id} text={text} />}
+    >
       {text.hasSaveFailed && <SaveFailedBanner onRetry={() => text.saveNow()} />}
       <View className="flex-1">
         <BlockList
@@ -122,7 +129,13 @@ export function Editor({ storedTravelogue }: { storedTravelogue: TravelogueConte
   );
 }
 
-function EditorActions({ travelogueId, text }: { travelogueId: string; text: TravelogueText }): ReactElement {
+function EditorActions({
+  travelogueId,
+  text,
+}: {
+  travelogueId: string;
+  text: TravelogueText;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

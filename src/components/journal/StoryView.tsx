@@ -114,7 +114,11 @@ function Item({
           {item.heading && (
             <View role="heading" accessible className="px-1 pt-3">
               {item.heading.ordinal !== null && (
-                <Text variant="caption" tone="primary" className="font-bold uppercase tracking-[1px]">
+                <Text
+                  variant="caption"
+                  tone="primary"
+                  className="font-bold uppercase tracking-[1px]"
+                >
                   {item.heading.ordinal}
                 </Text>
               )}

@@ -71,25 +71,21 @@ export function VisitPickerSheet({
     />
   );
   return (
-    <Sheet
-      isTall
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t('journal.add.visit')}
-      footer={availableIds.length > 0 ? addButton : undefined}
-    >
+    <Sheet isTall isOpen={isOpen} onClose={onClose} title={t('journal.add.visit')}>
       <QueryState query={query} skeletonHeights={[180, 180]}>
         {() =>
-          days.slice(0, dayCount).map(day => (
-            <DayVisits
-              key={day}
-              day={day}
-              visits={visits.filter(visit => getDayOfSpan(visit, travelogue) === day)}
-              availableIds={availableIds}
-              selectedIds={chosenIds}
-              onSelect={selectVisits}
-            />
-          ))
+          days
+            .slice(0, dayCount)
+            .map(day => (
+              <DayVisits
+                key={day}
+                day={day}
+                visits={visits.filter(visit => getDayOfSpan(visit, travelogue) === day)}
+                availableIds={availableIds}
+                selectedIds={chosenIds}
+                onSelect={selectVisits}
+              />
+            ))
         }
       </QueryState>
       {days.length > dayCount && (
@@ -100,10 +96,18 @@ export function VisitPickerSheet({
         />
       )}
       {query.data?.length === 0 && (
-        <EmptyState title={t('journal.visits.emptyTitle')} message={t('journal.visits.emptyMessage')}>
-          <Button variant="secondary" label={t('journal.visits.changeDates')} onPress={onEditDates} />
+        <EmptyState
+          title={t('journal.visits.emptyTitle')}
+          message={t('journal.visits.emptyMessage')}
+        >
+          <Button
+            variant="secondary"
+            label={t('journal.visits.changeDates')}
+            onPress={onEditDates}
+          />
         </EmptyState>
       )}
+      {availableIds.length > 0 && addButton}
     </Sheet>
   );
 }
@@ -117,7 +121,13 @@ interface DayVisitsProps {
   onSelect: (visitIds: string[], isSelected: boolean) => void;
 }
 
-function DayVisits({ day, visits, availableIds, selectedIds, onSelect }: DayVisitsProps): ReactElement {
+function DayVisits({
+  day,
+  visits,
+  availableIds,
+  selectedIds,
+  onSelect,
+}: DayVisitsProps): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const formatter = useFormatter();
@@ -139,7 +149,9 @@ function DayVisits({ day, visits, availableIds, selectedIds, onSelect }: DayVisi
         key={visit.id}
         {...row}
         isSelected={isSelected}
-        trailing={!isSelected && <Circle size={20} color={colors.mutedForeground} strokeWidth={1.5} />}
+        trailing={
+          !isSelected && <Circle size={20} color={colors.mutedForeground} strokeWidth={1.5} />
+        }
         onPress={() => onSelect([visit.id], !isSelected)}
       />
     ) : (

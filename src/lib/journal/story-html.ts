@@ -62,9 +62,13 @@ function renderRoute(route: Route): string {
 /** A day's heading shares an element with its first visit, so that no page ends with a heading. */
 function renderVisit(visit: StoryVisit, t: TFunction): string {
   const { heading, weather } = visit;
-  const ordinal = heading?.ordinal ? `<span class="eyebrow">${escapeHtml(heading.ordinal)}</span>` : '';
+  const ordinal = heading?.ordinal
+    ? `<span class="eyebrow">${escapeHtml(heading.ordinal)}</span>`
+    : '';
   const tint = mixColors(visit.color, LIGHT_COLORS.card, 0.2);
-  const weatherText = weather ? `${t(`common.weather.${weather.condition}`)}, ${visit.temperature}` : '';
+  const weatherText = weather
+    ? `${t(`common.weather.${weather.condition}`)}, ${visit.temperature}`
+    : '';
   return `<section>${heading ? `<h2>${ordinal}${escapeHtml(heading.date)}</h2>` : ''}
 <div class="visit">
 <span class="symbol" style="background: ${tint}">${escapeHtml(visit.symbol)}</span>

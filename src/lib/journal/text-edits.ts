@@ -1,7 +1,11 @@
 import type { TextEdits, TravelogueContent } from './types';
 
 /** `content` as the editor shows it. A stored `untitledTitle` shows as an empty field. */
-export function applyTextEdits(content: TravelogueContent, edits: TextEdits, untitledTitle: string): TravelogueContent {
+export function applyTextEdits(
+  content: TravelogueContent,
+  edits: TextEdits,
+  untitledTitle: string,
+): TravelogueContent {
   return {
     ...content,
     title: edits.title ?? (content.title === untitledTitle ? '' : content.title),
