@@ -97,7 +97,7 @@ export const visits = sqliteTable(
   },
   table => [
     index('visits_start').on(table.start),
-    index('visits_place').on(table.placeId, table.start),
+    index('visits_place').on(table.placeId, table.start, table.end, table.deleted),
     index('visits_activity').on(table.activityId, table.deleted, table.start, table.end),
     index('visits_with_note')
       .on(table.start)
