@@ -147,7 +147,7 @@ CREATE TABLE `visits` (
 );
 --> statement-breakpoint
 CREATE INDEX `visits_start` ON `visits` (`start_at`);--> statement-breakpoint
-CREATE INDEX `visits_place` ON `visits` (`place_id`,`start_at`);--> statement-breakpoint
+CREATE INDEX `visits_place` ON `visits` (`place_id`,`start_at`,`end_at`,`deleted`);--> statement-breakpoint
 CREATE INDEX `visits_activity` ON `visits` (`activity_id`,`deleted`,`start_at`,`end_at`);--> statement-breakpoint
 CREATE INDEX `visits_with_note` ON `visits` (`start_at`) WHERE note <> '' and deleted = 0;--> statement-breakpoint
 CREATE UNIQUE INDEX `visits_one_open` ON `visits` (`deleted`) WHERE end_at is null and deleted = 0;--> statement-breakpoint
