@@ -3,7 +3,7 @@ import { updateSettings } from '@/db/repositories/settings';
 import { listSpansAround } from '@/db/repositories/timeline';
 import { getLocalOffsetMin } from '@/lib/health/local-offset';
 import { addDays, getDayInZone, getWallMidnight, listDays } from '@/lib/time/days';
-import { MINUTE_MS } from '@/lib/time/durations';
+import { DAY_MS, MINUTE_MS } from '@/lib/time/durations';
 import { addHealthDay } from '../../demo/health';
 import { DEMO_DAY_COUNT } from '../../demo/itinerary';
 import { createRandom } from '../../random';
@@ -19,8 +19,9 @@ export async function setUpHealth({ phone, scenario }: PreviewSetup): Promise<vo
   for (const day of listDays(addDays(today, 1 - DEMO_DAY_COUNT), DEMO_DAY_COUNT)) {
     const wallMidnight = getWallMidnight(day);
     const offsetMin = getLocalOffsetMin(spans, wallMidnight, clock.getTimeZone());
-    // Seeded by day, so that a reload produces the same data for the same date.
-    const random = createRandom(wallMidnight);
+    // Seeded by day, so that a reload produces the same data for the same date. Evenly spaced
+    // seeds would produce evenly spaced values, hence the cube.
+    const random = createRandom((wallMidnight / DAY_MS) ** 3);
     addHealthDay(healthSource, day, wallMidnight - offsetMin * MINUTE_MS, random);
   }
   await healthSource.requestAccess();

@@ -3,9 +3,11 @@ import { View } from 'react-native';
 import { Text, type TextProps } from '@/components/ui/Text';
 
 const LABEL_HEIGHT = 14;
-/** An upper estimate of the average glyph width of an axis label. */
+/** An estimate of the average glyph width of an axis label. */
 const CHARACTER_WIDTH = 6.4;
-const LABEL_GAP = 4;
+const LABEL_GAP = 6;
+/** Wider than any label, so that none is truncated where the estimate is too low. */
+const LABEL_BOX_WIDTH = 64;
 
 /** Axis labels have fixed positions, so they do not scale. Each bar has a spoken description. */
 export function AxisLabel(props: TextProps): ReactElement {
@@ -22,14 +24,15 @@ export function CategoryAxis({ labels, width }: { labels: string[]; width: numbe
   return (
     <View aria-hidden className="mt-1.5" style={{ height: LABEL_HEIGHT }}>
       {labels.map((label, index) => {
-        const left = (index + 0.5) * columnWidth - labelWidth / 2;
-        const isShown = (labels.length - 1 - index) % interval === 0 && left >= -2 * LABEL_GAP;
+        const center = (index + 0.5) * columnWidth;
+        const isShown =
+          (labels.length - 1 - index) % interval === 0 && center - labelWidth / 2 >= -2 * LABEL_GAP;
         return (
           isShown && (
             <AxisLabel
               key={index}
               className="absolute text-center"
-              style={{ left, width: labelWidth }}
+              style={{ left: center - LABEL_BOX_WIDTH / 2, width: LABEL_BOX_WIDTH }}
             >
               {label}
             </AxisLabel>

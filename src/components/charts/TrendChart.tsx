@@ -96,6 +96,9 @@ function LoadedTrend({
 function Comparison({ trend, scale }: { trend: Trend; scale: Period['scale'] }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const reference = t(`insights.trend.${trend.isInProgress ? 'partial' : 'whole'}.${scale}`);
+  if (trend.previousDurationMs === 0)
+    return <Caption>{t('insights.trend.none', { reference })}</Caption>;
   const changeMs = trend.durationMs - trend.previousDurationMs;
   const direction = changeMs > 0 ? 'more' : 'less';
   const change = Math.abs(changeMs) < MINUTE_MS ? 'same' : direction;
@@ -103,7 +106,7 @@ function Comparison({ trend, scale }: { trend: Trend; scale: Period['scale'] }):
     <Caption icon={CHANGE_ICONS[change]}>
       {t(`insights.trend.${change}`, {
         duration: formatter.formatDuration(Math.abs(changeMs)),
-        reference: t(`insights.trend.${trend.isInProgress ? 'partial' : 'whole'}.${scale}`),
+        reference,
       })}
     </Caption>
   );

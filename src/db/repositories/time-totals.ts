@@ -2,11 +2,14 @@ import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { ActivityTotal, NamedTotal, Total, TransportTotal } from '@/lib/insights/totals';
 import type { TrendTarget } from '@/lib/insights/trend-target';
 import type { TimeRange } from '@/lib/time/days';
+import { DAY_MS } from '@/lib/time/durations';
 import type { Queryable } from '../database';
-import { activities, tags, trips, visits, visitTags } from '../schema';
+import { activities, places, tags, trips, visits, visitTags } from '../schema';
 import { isTripAround } from './trips';
 import { isVisitAround } from './visits';
 
+/** Beyond this, reading a label's whole history is cheaper than sorting the visits in the range. */
+const LONG_RANGE_MS = 730 * DAY_MS;
 const ZERO_TOTAL: Total = { durationMs: 0, count: 0 };
 
 /** The SQL parts that total the time of a table's rows inside a range. */
@@ -19,7 +22,7 @@ interface RangeAggregate {
 function createAggregate(start: SQL, end: SQL, isAround: SQL, range: TimeRange): RangeAggregate {
   const rowDurationMs = sql`(min(${end}, ${range.end}) - max(${start}, ${range.start}))`;
   return {
-    condition: sql`${isAround} and ${rowDurationMs} > 0`,
+    condition: sql`${isAround} and ${start} < ${range.end} and ${end} > ${range.start}`,
     rowDurationMs,
     columns: {
       durationMs: sql<number>`coalesce(sum(${rowDurationMs}), 0)`.as('duration_ms'),
@@ -29,7 +32,7 @@ function createAggregate(start: SQL, end: SQL, isAround: SQL, range: TimeRange):
 }
 
 function aggregateVisits(range: TimeRange, now: number): RangeAggregate {
-  const end = sql`coalesce(${visits.end}, ${now})`;
+  const end = sql`coalesce(${visits.end}, max(${visits.start}, ${now}))`;
   return createAggregate(sql`${visits.start}`, end, isVisitAround(range), range);
 }
 
@@ -72,8 +75,8 @@ export async function sumTransportTrips(
   return total ?? ZERO_TOTAL;
 }
 
-// The lists below are ordered by duration, longest first. Each groups before it joins the labels,
-// so that a label is read once and not for every visit.
+// The lists below are ordered by duration, longest first. A cross join makes SQLite read the
+// tables in the order written, so that an index supplies the rows already grouped.
 
 export function listActivityTotals(
   database: Queryable,
@@ -81,18 +84,14 @@ export function listActivityTotals(
   now: number,
 ): Promise<ActivityTotal[]> {
   const { columns, condition } = aggregateVisits(range, now);
-  const totals = database
-    .select({ activityId: visits.activityId, ...columns })
-    .from(visits)
-    .where(condition)
-    .groupBy(visits.activityId)
-    .as('totals');
   const { id, name, symbol, color } = activities;
   return database
-    .select({ id, name, symbol, color, durationMs: totals.durationMs, count: totals.count })
-    .from(totals)
-    .innerJoin(activities, eq(id, totals.activityId))
-    .orderBy(desc(totals.durationMs), name);
+    .select({ id, name, symbol, color, ...columns })
+    .from(activities)
+    .crossJoin(visits)
+    .where(and(eq(visits.activityId, id), condition))
+    .groupBy(id)
+    .orderBy(desc(columns.durationMs), name);
 }
 
 export function listPlaceTotals(
@@ -102,16 +101,15 @@ export function listPlaceTotals(
   limit: number,
 ): Promise<(Total & { id: string })[]> {
   const { columns, condition } = aggregateVisits(range, now);
-  return (
-    database
-      .select({ id: visits.placeId, ...columns })
-      .from(visits)
-      .where(condition)
-      // The unary plus stops SQLite from scanning the whole `visits_place` index to group.
-      .groupBy(sql`+${visits.placeId}`)
-      .orderBy(desc(columns.durationMs))
-      .limit(limit)
-  );
+  const query = database.select({ id: visits.placeId, ...columns });
+  const joined = isLongRange(range)
+    ? query.from(places).crossJoin(visits)
+    : query.from(visits).crossJoin(places);
+  return joined
+    .where(and(eq(visits.placeId, places.id), condition))
+    .groupBy(places.id)
+    .orderBy(desc(columns.durationMs))
+    .limit(limit);
 }
 
 export function listPersonTotals(
@@ -120,24 +118,21 @@ export function listPersonTotals(
   now: number,
 ): Promise<NamedTotal[]> {
   const { columns, condition } = aggregateVisits(range, now);
-  return (
-    database
-      .select({ id: tags.id, name: tags.name, color: tags.color, ...columns })
-      .from(visits)
-      // A cross join fixes the join order, so that only the visits in the range are read.
-      .crossJoin(visitTags)
-      .crossJoin(tags)
-      .where(
-        and(
-          condition,
-          eq(visitTags.visitId, visits.id),
-          eq(tags.id, visitTags.tagId),
-          eq(tags.kind, 'person'),
-        ),
-      )
-      .groupBy(tags.id)
-      .orderBy(desc(columns.durationMs), tags.nameKey)
-  );
+  const query = database.select({ id: tags.id, name: tags.name, color: tags.color, ...columns });
+  const joined = isLongRange(range)
+    ? query.from(tags).crossJoin(visitTags).crossJoin(visits)
+    : query.from(visits).crossJoin(visitTags).crossJoin(tags);
+  return joined
+    .where(
+      and(
+        eq(tags.kind, 'person'),
+        eq(visitTags.tagId, tags.id),
+        eq(visitTags.visitId, visits.id),
+        condition,
+      ),
+    )
+    .groupBy(tags.id)
+    .orderBy(desc(columns.durationMs), tags.nameKey);
 }
 
 export function listTransportTotals(
@@ -145,24 +140,17 @@ export function listTransportTotals(
   range: TimeRange,
 ): Promise<TransportTotal[]> {
   const { columns, condition, rowDurationMs } = aggregateTrips(range);
+  const { id, name, color, builtInTransport } = tags;
   const distanceM = sql<number>`sum(1.0 * ${trips.distanceM} * ${rowDurationMs} / (${trips.end} - ${trips.start}))`;
-  const totals = database
-    .select({ tagId: trips.transportTagId, distanceM: distanceM.as('total_m'), ...columns })
-    .from(trips)
-    .where(condition)
-    .groupBy(sql`+${trips.transportTagId}`)
-    .as('totals');
   return database
-    .select({
-      id: tags.id,
-      name: tags.name,
-      color: tags.color,
-      builtInTransport: tags.builtInTransport,
-      distanceM: totals.distanceM,
-      durationMs: totals.durationMs,
-      count: totals.count,
-    })
-    .from(totals)
-    .innerJoin(tags, eq(tags.id, totals.tagId))
-    .orderBy(desc(totals.durationMs), tags.nameKey);
+    .select({ id, name, color, builtInTransport, distanceM, ...columns })
+    .from(tags)
+    .crossJoin(trips)
+    .where(and(eq(trips.transportTagId, id), condition))
+    .groupBy(id)
+    .orderBy(desc(columns.durationMs), tags.nameKey);
+}
+
+function isLongRange({ start, end }: TimeRange): boolean {
+  return end - start > LONG_RANGE_MS;
 }
