@@ -42,7 +42,7 @@ export function HealthSyncRow(): ReactElement {
       subtitle={t(isSyncOn && hasNoPermission ? 'health.sync.revoked' : 'health.sync.subtitle', {
         provider,
       })}
-      leading={<IconTile icon={Heart} color={PALETTE.red} />}
+      leading={<IconTile icon={Heart} color={PALETTE.pink} />}
       trailing={
         <Toggle
           label={t('health.sync.title')}
