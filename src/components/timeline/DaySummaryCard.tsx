@@ -11,14 +11,15 @@ import { addDays, type DayKey } from '@/lib/time/days';
 import { type DaySummary, getDayFractions } from '@/lib/timeline/summarize-day';
 import { DayBar } from './DayBar';
 
-const MAP_INSETS = { top: 24, right: 32, bottom: 24, left: 32 };
+/** The day's menu button covers the top right corner. */
+const MAP_INSETS = { top: 24, right: 68, bottom: 24, left: 32 };
 
 interface DaySummaryCardProps {
-  day?: DayKey;
+  day: DayKey;
   summary: DaySummary;
 }
 
-export function DaySummaryCard({ day = '1970-01-01', summary }: DaySummaryCardProps): ReactElement {
+export function DaySummaryCard({ day, summary }: DaySummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const steps = useHealthTotals('steps', { firstDay: day, lastDay: day })[0]?.value;

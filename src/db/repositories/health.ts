@@ -1,6 +1,6 @@
-import { and, between, eq, gt, inArray, lt, max, sql } from 'drizzle-orm';
+import { and, between, eq, gt, lt, max, notInArray, sql } from 'drizzle-orm';
 import { createId } from '@/lib/create-id';
-import { ASLEEP_STAGES, type SleepInterval, type SleepSession } from '@/lib/health/sleep';
+import { type SleepInterval, type SleepSession, WAKING_STAGES } from '@/lib/health/sleep';
 import type { DailyMetric, DailyTotal } from '@/lib/interfaces/health';
 import { addDays, type DayKey, type DayRange } from '@/lib/time/days';
 import type { Queryable } from '../database';
@@ -32,7 +32,7 @@ export function listSleepTotals(
   return database
     .select({ date, value: sql<number>`sum(${end} - ${start})` })
     .from(sleepSegments)
-    .where(and(between(date, firstDay, lastDay), inArray(stage, ASLEEP_STAGES)))
+    .where(and(between(date, firstDay, lastDay), notInArray(stage, WAKING_STAGES)))
     .groupBy(date)
     .orderBy(date);
 }

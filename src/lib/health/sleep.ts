@@ -6,8 +6,9 @@ import type { ClosedSpan } from '@/lib/timeline/types';
 export const SLEEP_STAGES = ['awake', 'deep', 'rem', 'core', 'asleep', 'inBed'] as const;
 export type SleepStage = (typeof SLEEP_STAGES)[number];
 
-/** The stages that count as sleep. */
-export const ASLEEP_STAGES: readonly SleepStage[] = ['deep', 'rem', 'core', 'asleep'];
+/** The stages that do not count as sleep. */
+export const WAKING_STAGES: SleepStage[] = ['awake', 'inBed'];
+const ASLEEP_STAGES = SLEEP_STAGES.filter(stage => !WAKING_STAGES.includes(stage));
 
 /** A longer interruption starts a new session. */
 const MAXIMUM_SESSION_GAP_MS = 3 * HOUR_MS;
@@ -23,7 +24,11 @@ export interface SleepSession<Interval = SleepInterval> extends TimeRange {
 
 export type LocalSleepSession = SleepSession & ClosedSpan;
 
-export function sumStages(intervals: SleepInterval[], stages = ASLEEP_STAGES): number {
+/** The duration of `stages`, by default the time asleep. */
+export function sumStages(
+  intervals: SleepInterval[],
+  stages: SleepStage[] = ASLEEP_STAGES,
+): number {
   return intervals
     .filter(({ stage }) => stages.includes(stage))
     .reduce((sum, { start, end }) => sum + end - start, 0);
