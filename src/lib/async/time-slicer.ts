@@ -1,4 +1,4 @@
-const SLICE_MS = 25;
+const SLICE_MS = 16;
 
 export class CancelledError extends Error {
   constructor() {

@@ -26,13 +26,14 @@ export async function buildGoogleHistory(
   records: GoogleRecords,
   yieldIfDue: YieldIfDue,
 ): Promise<ImportedHistory> {
+  await yieldIfDue();
   const visits = await selectVisits(records, yieldIfDue);
   const trips: ImportedTrip[] = [];
   for (const journey of await groupJourneys(records, visits, yieldIfDue)) {
     await yieldIfDue();
     trips.push(buildGoogleTrip(journey, records));
   }
-  linkTrips(trips, visits);
+  await linkTrips(trips, visits, yieldIfDue);
 
   for (const points of records.pathPoints.iterateHours()) {
     await yieldIfDue();
@@ -107,14 +108,19 @@ function clipSpan<Span extends ImportedSpan>(span: Span, from: number, to: numbe
 }
 
 /** Links each trip to the visit directly before and after it. */
-function linkTrips(trips: ImportedTrip[], visits: ImportedVisit[]): void {
-  trips.forEach((trip, index) => {
+async function linkTrips(
+  trips: ImportedTrip[],
+  visits: ImportedVisit[],
+  yieldIfDue: YieldIfDue,
+): Promise<void> {
+  for (const [index, trip] of trips.entries()) {
+    await yieldIfDue();
     const earliestEnd = Math.max(trip.start - MAXIMUM_GAP_MS, trips[index - 1]?.end ?? -Infinity);
     const latestStart = Math.min(trip.end + MAXIMUM_GAP_MS, trips[index + 1]?.start ?? Infinity);
     const [from, to] = [findRangeBefore(visits, trip.start), findRangeAfter(visits, trip.end)];
     if (from !== undefined && from.end >= earliestEnd) trip.fromVisitId = from.id;
     if (to !== undefined && to.start <= latestStart) trip.toVisitId = to.id;
-  });
+  }
 }
 
 function toImportedVisit({ hierarchyLevel, semanticType, ...visit }: GoogleVisit): ImportedVisit {

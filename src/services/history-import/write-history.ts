@@ -19,7 +19,7 @@ import { getTagNameKey } from '@/lib/labels/tags';
 import { getUtcOffsetMin, resolveTimeZone } from '@/lib/time/time-zone';
 import { createPlaceResolver } from './resolve-places';
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 interface WriteOptions {
   deviceTimeZone: string;
@@ -126,6 +126,7 @@ async function writeTrips(context: WriteContext, importedTrips: ImportedTrip[]):
       }
     }
     await insertRows(database, trips, rows);
+    await yieldIfDue();
     await insertRows(database, tripCells, cellRows);
     context.onBatchWritten(batch.length);
   }
