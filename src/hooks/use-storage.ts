@@ -14,6 +14,8 @@ import type { SnapshotStatus, StorageMode } from '@/lib/storage/snapshot-status'
 import { deleteAllData } from '@/runtime/delete-all-data';
 import { describeStoredData } from '@/services/bundle/describe-contents';
 import { useHomeStore } from '@/stores/home-store';
+import { useInsightsStore } from '@/stores/insights-store';
+import { useMapStore } from '@/stores/map-store';
 import { useDependencies, useServices } from './contexts';
 import { useIsForeground } from './use-app-state';
 import { useDatabaseQuery } from './use-database';
@@ -96,6 +98,8 @@ export function useDeleteAllData(): UseMutationResult<void, Error, void> {
     mutationFn: () => deleteAllData(services, dependencies),
     async onSuccess() {
       useHomeStore.setState(useHomeStore.getInitialState());
+      useInsightsStore.setState(useInsightsStore.getInitialState());
+      useMapStore.setState(useMapStore.getInitialState());
       await queryClient.resetQueries();
     },
     meta: { errorMessageKey: null },
