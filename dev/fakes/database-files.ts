@@ -24,6 +24,8 @@ export function createFakeDatabaseFiles(
     },
     async openFile(path) {
       const connection = await openConnection(path);
+      // sql.js cannot export a file whose schema is unreadable, so that is reported here.
+      connection.run('select 1 from sqlite_schema');
       return {
         ...createSqlJsDriver(connection),
         async close() {

@@ -38,10 +38,7 @@ export const RECORD_SCHEMAS = {
     lat: z.number(),
     lon: z.number(),
     radiusM: z.number(),
-    countryCode: z
-      .string()
-      .regex(/^[A-Z]{2}$/)
-      .nullable(),
+    countryCode: z.string().nullable(),
     region: z.string().nullable(),
     city: z.string().nullable(),
     geoRef: z.string().nullable(),
