@@ -36,7 +36,7 @@ export function SearchScreen(): ReactElement {
             autoFocus
             isLabelHidden
             icon={Search}
-            label={t('library.search.title')}
+            label={t('library.search.label')}
             placeholder={t('library.search.placeholder')}
             value={text}
             maxLength={MAXIMUM_TEXT_LENGTH}

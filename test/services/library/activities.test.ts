@@ -5,7 +5,7 @@ import { DEFAULT_ACTIVITY_ID, STARTER_ACTIVITIES } from '@/lib/labels/starter-la
 import { deleteActivity, saveActivity } from '@/services/library/activities';
 import { addPlace, addVisit } from '../../support/history';
 import { openTestDatabase } from '../../support/phone';
-import { addActivity } from './fixtures';
+import { addActivity } from '../../support/labels';
 
 let database;
 

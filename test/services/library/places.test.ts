@@ -15,7 +15,7 @@ import { renamePlace, setPlaceDefaultActivity, updatePlace } from '@/services/li
 import { addPlace, addVisit } from '../../support/history';
 import { openTestDatabase } from '../../support/phone';
 import { createCoordinate, parseTime } from '../../support/samples';
-import { listCoveredCells } from './fixtures';
+import { listCoveredCells } from '../../support/labels';
 
 const NOW = parseTime('20:00');
 const MORNING = { start: '09:00', end: '10:00' };

@@ -2,7 +2,7 @@ import { parseSearchTerms } from '@/lib/text/search-terms';
 import { loadSearchIndex, searchVisits } from '@/services/library/search';
 import { addPlace, addVisit } from '../../support/history';
 import { openTestDatabase } from '../../support/phone';
-import { addTag, tagVisit } from './fixtures';
+import { addTag, tagVisit } from '../../support/labels';
 
 let database;
 

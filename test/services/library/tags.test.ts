@@ -12,7 +12,7 @@ import { deleteTag, saveTag } from '@/services/library/tags';
 import { addPlace, addVisit } from '../../support/history';
 import { openTestDatabase } from '../../support/phone';
 import { parseTime } from '../../support/samples';
-import { addTag, addTrip, listCoveredCells, tagVisit } from './fixtures';
+import { addTag, addTrip, listCoveredCells, tagVisit } from '../../support/labels';
 
 const NOW = parseTime('20:00');
 let database;

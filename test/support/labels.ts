@@ -3,7 +3,7 @@ import { coveredCells, visitTags } from '@/db/schema';
 import { PALETTE } from '@/lib/theme/colors';
 import { saveActivity } from '@/services/library/activities';
 import { saveTag } from '@/services/library/tags';
-import { createCoordinate, parseTime } from '../../support/samples';
+import { createCoordinate, parseTime } from './samples';
 
 export function addTag(database, name, fields = {}) {
   const draft = { name, kind: 'general', color: PALETTE.blue, ...fields };
