@@ -22,6 +22,7 @@ test('tags and activities', async ({ page, preview }) => {
   await clickButton(page, 'Save tag');
   await preview.capture('library-tag-duplicate');
   await page.mouse.click(160, 20);
+  await page.getByRole('heading', { name: 'Discard your changes?' }).waitFor();
   await preview.capture('library-tag-discard');
   await clickButton(page, 'Discard');
   await clickButton(page, /^Sam, \d+ visits/);
@@ -42,7 +43,7 @@ test('tags and activities', async ({ page, preview }) => {
   await clickButton(page, /^Food, \d+ visits/);
   await preview.capture('library-activity-editor');
   await fillField(page, 'Name', '');
-  await fillField(page, 'Symbol', 'abc');
+  await fillField(page, 'Emoji or symbol', 'abc');
   await clickButton(page, 'Save activity');
   await preview.capture('library-activity-invalid');
 });

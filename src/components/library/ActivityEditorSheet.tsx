@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { ColorField } from '@/components/labels/ColorField';
 import { EditorSheet, type EditorState } from '@/components/labels/EditorSheet';
 import { NameField } from '@/components/labels/NameField';
+import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { type Activity, useActivities, useSaveActivity } from '@/hooks/use-labels';
 import type { ActivityDraft } from '@/lib/labels/activities';
@@ -62,17 +62,21 @@ function ActivityForm(props: ActivityFormProps): ReactElement {
   const saveActivity = useSaveActivity();
   const [wasRejected, setWasRejected] = useState(false);
   const rule = getActivityNameRule(activities, draft.id);
+  const isSymbolValid = isSingleSymbol(draft.symbol);
 
   function submitForm(): void {
-    const isValid = findNameProblem(draft.name, rule) === null && isSingleSymbol(draft.symbol);
+    const isValid = findNameProblem(draft.name, rule) === null && isSymbolValid;
     setWasRejected(!isValid);
     if (isValid) saveActivity.mutate(draft, { onSuccess: onSaved });
   }
 
   return (
     <>
-      <View className="flex-row gap-2.5">
-        <View className="flex-[3]">
+      <View className="flex-row gap-3">
+        <View className="justify-center">
+          <Avatar symbol={isSymbolValid ? draft.symbol.trim() : ''} color={draft.color} size={64} />
+        </View>
+        <View className="flex-1">
           <NameField
             value={draft.name}
             rule={rule}
@@ -81,26 +85,16 @@ function ActivityForm(props: ActivityFormProps): ReactElement {
             onChangeText={name => changeDraft({ name })}
           />
         </View>
-        <View className="flex-1">
-          <TextField
-            selectTextOnFocus
-            label={t('library.activities.symbol')}
-            value={draft.symbol}
-            autoCorrect={false}
-            onChangeText={symbol => changeDraft({ symbol })}
-          />
-        </View>
       </View>
-      {wasRejected && !isSingleSymbol(draft.symbol) && (
-        <Text
-          role="alert"
-          variant="secondary"
-          tone="destructive"
-          className="-mt-1.5 px-1 text-right"
-        >
-          {t('library.activities.invalidSymbol')}
-        </Text>
-      )}
+      <TextField
+        selectTextOnFocus
+        label={t('library.activities.symbol')}
+        value={draft.symbol}
+        autoCorrect={false}
+        returnKeyType="done"
+        error={wasRejected && !isSymbolValid ? t('library.activities.invalidSymbol') : null}
+        onChangeText={symbol => changeDraft({ symbol })}
+      />
       <SymbolGrid value={draft.symbol} onChange={symbol => changeDraft({ symbol })} />
       <ColorField value={draft.color} onChange={color => changeDraft({ color })} />
       <View className="mt-1 gap-1">

@@ -14,7 +14,7 @@ interface SymbolGridProps {
 export function SymbolGrid({ value, onChange }: SymbolGridProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <OptionGrid label={t('library.activities.suggestedSymbols')}>
+    <OptionGrid isLabelHidden label={t('library.activities.suggestedSymbols')}>
       {SUGGESTED_SYMBOLS.map(symbol => (
         <Touchable
           key={symbol}

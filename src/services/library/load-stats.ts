@@ -49,7 +49,8 @@ export async function loadTagUsage(database: Queryable, now: number): Promise<Ta
     .from(visitTags)
     .innerJoin(visits, eq(visits.id, visitTags.visitId))
     .where(isLiveVisit)
-    .groupBy(visitTags.tagId);
+    // The unary plus makes SQLite read the links in storage order, which is that of their visits.
+    .groupBy(sql`+${visitTags.tagId}`);
   const tripRows = await database
     .select({ id: trips.transportTagId, usage: TRIP_USAGE })
     .from(trips)

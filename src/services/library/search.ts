@@ -32,6 +32,12 @@ export async function loadSearchIndex(database: Queryable): Promise<SearchIndex>
   };
 }
 
+/** The ids of the rows whose text contains one term. */
+type TermMatches = Record<keyof SearchIndex, string[]>;
+
+/** From this many matches on, reading visits newest first fills a page sooner than sorting them all. */
+const COMMON_TERM_MATCH_COUNT = 500;
+
 /** The newest visits that have every one of `terms` in their place, city, note or tags. */
 export async function searchVisits(
   database: Queryable,
@@ -40,19 +46,38 @@ export async function searchVisits(
   limit: number,
 ): Promise<Page<TimelineVisit>> {
   if (terms.length === 0) return { items: [], hasMore: false };
-  const conditions = terms.map(
-    term => sql`(${visits.placeId} in ${selectMatchingIds(index.places, term)}
-      or ${visits.id} in ${selectMatchingIds(index.notes, term)}
-      or ${visits.id} in (select visit_id from visit_tags where tag_id in ${selectMatchingIds(index.tags, term)}))`,
-  );
+  const conditions = terms
+    .map(term => ({
+      places: findMatchingIds(index.places, term),
+      notes: findMatchingIds(index.notes, term),
+      tags: findMatchingIds(index.tags, term),
+    }))
+    .sort((left, right) => countMatches(left) - countMatches(right))
+    .map(isMatchingVisit);
   return loadRecentVisits(database, and(...conditions), limit);
 }
 
-/** The ids travel as one JSON parameter, because their number has no limit. */
-function selectMatchingIds(texts: FoldedTexts, term: string): SQL {
+function findMatchingIds(texts: FoldedTexts, term: string): string[] {
   const ids: string[] = [];
   texts.forEach((text, id) => {
     if (text.includes(term)) ids.push(id);
   });
+  return ids;
+}
+
+function countMatches({ places, notes, tags }: TermMatches): number {
+  return places.length + notes.length + tags.length;
+}
+
+function isMatchingVisit(matches: TermMatches): SQL {
+  const condition = sql`(${visits.placeId} in ${selectIds(matches.places)}
+    or ${visits.id} in ${selectIds(matches.notes)}
+    or ${visits.id} in (select visit_id from visit_tags where tag_id in ${selectIds(matches.tags)}))`;
+  // The unary plus keeps SQLite on the time index.
+  return countMatches(matches) < COMMON_TERM_MATCH_COUNT ? condition : sql`+${condition}`;
+}
+
+/** The ids are one JSON parameter, because their number has no limit. */
+function selectIds(ids: string[]): SQL {
   return sql`(select value from json_each(${JSON.stringify(ids)}))`;
 }
