@@ -32,7 +32,7 @@ export function DetailHeader(props: DetailHeaderProps): ReactElement {
           {title}
         </Text>
         <Text variant="secondary" tone="muted">
-          {[description, since].filter(Boolean).join(' · ')}
+          {[description, since].filter(Boolean).join('\n')}
         </Text>
       </View>
     </View>

@@ -14,6 +14,7 @@ import { useFormatter } from '@/hooks/contexts';
 import { type PlaceChanges, type PlaceDetail, useUpdatePlace } from '@/hooks/use-place-detail';
 import { findNameProblem, PLACE_NAME_RULE } from '@/lib/labels/names';
 import { findLargerRadius, findSmallerRadius } from '@/lib/labels/place-radius';
+import { formatRadius } from './format-figures';
 import { PlaceMap } from './PlaceMap';
 
 interface PlaceEditorSheetProps {
@@ -94,7 +95,7 @@ interface RadiusStepperProps {
 
 function RadiusStepper({ radiusM, onChange }: RadiusStepperProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatter();
+  const formatter = useFormatter();
   const [smallerM, largerM] = [findSmallerRadius(radiusM), findLargerRadius(radiusM)];
   return (
     <View className="flex-row items-center rounded-full bg-muted">
@@ -107,7 +108,7 @@ function RadiusStepper({ radiusM, onChange }: RadiusStepperProps): ReactElement 
         onPress={() => onChange(smallerM)}
       />
       <Text variant="label" isTabular aria-live="polite" className="min-w-14 text-center">
-        {formatDistance(radiusM)}
+        {formatRadius(radiusM, formatter, t)}
       </Text>
       <IconButton
         variant="plain"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TrendCard } from '@/components/charts/TrendCard';
 import { DefaultActivityRow } from '@/components/library/DefaultActivityRow';
 import { DetailHeader } from '@/components/library/DetailHeader';
+import { formatRadius, formatStatDuration } from '@/components/library/format-figures';
 import { MergePlaceRow } from '@/components/library/MergePlaceRow';
 import { PlaceEditorSheet } from '@/components/library/PlaceEditorSheet';
 import { TargetVisitList } from '@/components/library/TargetVisitList';
@@ -68,7 +69,7 @@ function PlaceContent({
 }): ReactElement {
   const { place, activity, firstStart } = detail;
   const { t } = useTranslation();
-  const { formatCoordinate, formatDistance } = useFormatter();
+  const formatter = useFormatter();
   const target = { metric: 'place', id: place.id } as const;
   const address = [place.city, place.countryCode && getCountryName(place.countryCode)]
     .filter(Boolean)
@@ -78,7 +79,7 @@ function PlaceContent({
       <DetailHeader
         avatar={<Avatar symbol={activity.symbol} color={activity.color} size={64} />}
         title={place.name ?? t('common.unnamedPlace')}
-        description={place.name === null ? formatCoordinate(place) : address}
+        description={place.name === null ? formatter.formatCoordinate(place) : address}
         firstStart={firstStart}
         timeZone={place.timeZone}
       />
@@ -88,7 +89,7 @@ function PlaceContent({
         <DefaultActivityRow detail={detail} />
         <ListRow
           title={t('library.place.radius')}
-          value={formatDistance(place.radiusM)}
+          value={formatRadius(place.radiusM, formatter, t)}
           onPress={onEdit}
         />
         <MergePlaceRow place={place} />
@@ -100,19 +101,28 @@ function PlaceContent({
 
 function PlaceStats({ detail: { usage, averageRating } }: { detail: PlaceDetail }): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration, formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const averageStayMs = usage.count === 0 ? 0 : usage.durationMs / usage.count;
   return (
     <StatsCard
       stats={[
         {
-          value: formatNumber(usage.count),
+          value: formatter.formatNumber(usage.count),
           label: t('library.stats.visits', { count: usage.count }),
         },
-        { value: formatDuration(usage.durationMs), label: t('library.stats.totalTime') },
+        {
+          value: formatStatDuration(usage.durationMs, formatter),
+          label: t('library.stats.totalTime'),
+        },
         averageRating === null
-          ? { value: formatDuration(averageStayMs), label: t('library.stats.averageStay') }
-          : { value: `★ ${formatNumber(averageRating, 1)}`, label: t('library.stats.rating') },
+          ? {
+              value: formatStatDuration(averageStayMs, formatter),
+              label: t('library.stats.averageStay'),
+            }
+          : {
+              value: `★ ${formatter.formatNumber(averageRating, 1)}`,
+              label: t('library.stats.rating'),
+            },
       ]}
     />
   );

@@ -8,6 +8,7 @@ import { TrendCard } from '@/components/charts/TrendCard';
 import { getTagIcon } from '@/components/labels/tag-icons';
 import { TagEditorSheet } from '@/components/labels/TagEditorSheet';
 import { DetailHeader } from '@/components/library/DetailHeader';
+import { formatStatDuration } from '@/components/library/format-figures';
 import { TagTripList } from '@/components/library/TagTripList';
 import { TargetVisitList } from '@/components/library/TargetVisitList';
 import { Avatar } from '@/components/ui/Avatar';
@@ -52,13 +53,14 @@ export function TagDetailScreen({
 function TagContent({ detail }: { detail: TagDetail }): ReactElement {
   const { tag, usage, placeCount, firstStart } = detail;
   const { t } = useTranslation();
-  const { formatDistance, formatDuration, formatNumber } = useFormatter();
+  const formatter = useFormatter();
+  const { formatDistance, formatNumber } = formatter;
   const openDay = useOpenDay();
   const unit = getUsageUnit(tag.kind);
   const target = { metric: 'tag', id: tag.id } as const;
   const stats = [
     { value: formatNumber(usage.count), label: t(`library.stats.${unit}`, { count: usage.count }) },
-    { value: formatDuration(usage.durationMs), label: t('library.stats.totalTime') },
+    { value: formatStatDuration(usage.durationMs, formatter), label: t('library.stats.totalTime') },
     unit === 'trips'
       ? { value: formatDistance(usage.distanceM), label: t('library.stats.distance') }
       : {
