@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { findHomeCandidate, type HomeCandidate, labelHome } from '@/services/editing/home-offer';
 import { useDependencies } from './contexts';
 import { useDatabaseMutation, useDatabaseQuery } from './use-database';
+import { useNow } from './use-now';
 
 const ANSWERED_KEY = 'hasAnsweredHomeOffer';
 
@@ -13,7 +14,8 @@ export interface HomeOffer extends HomeCandidate {
 export function useHomeOffer(): HomeOffer | null {
   const { t } = useTranslation();
   const { clock, preferences } = useDependencies();
-  const { data: candidate } = useDatabaseQuery(['homeOffer'], async database =>
+  const { today } = useNow();
+  const { data: candidate } = useDatabaseQuery(['homeOffer', today], async database =>
     (await preferences.getItem(ANSWERED_KEY)) === null
       ? findHomeCandidate(database, clock.getTime())
       : null,

@@ -32,8 +32,15 @@ export function PlaceSearch({ isSubmitted, onSubmit, ...props }: PlaceSearchProp
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { data: settings } = useSettings();
-  if (!settings?.nameLookup) return <StatusRow title={t('editing.search.switchedOff')} />;
-  if (!isOnline) return <StatusRow title={t('editing.search.offline')} />;
+  if (!settings?.nameLookup)
+    return (
+      <StatusRow
+        title={t('editing.search.switchedOff.title')}
+        subtitle={t('editing.search.switchedOff.message')}
+      />
+    );
+  if (!isOnline)
+    return <StatusRow title={t('timeline.offline.title')} subtitle={t('editing.search.offline')} />;
   if (isSubmitted) return <SearchResults {...props} />;
   return (
     <StatusRow

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CalendarNoticeBanner } from '@/components/calendar/CalendarNoticeBanner';
 import { RecordingBanner } from '@/components/recording/RecordingBanner';
+import { CloudFallbackBanner } from '@/components/storage/CloudFallbackBanner';
 import { Banner } from '@/components/ui/Banner';
 import { useIsOnline } from '@/hooks/use-app-state';
 import { useRecordingStatus } from '@/hooks/use-recording';
@@ -21,6 +22,7 @@ export function TimelineBanners(): ReactElement {
           message={t('timeline.offline.message')}
         />
       )}
+      <CloudFallbackBanner />
       <CalendarNoticeBanner />
     </>
   );

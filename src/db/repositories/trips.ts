@@ -41,17 +41,16 @@ export function findLatestTrip(database: Queryable): Promise<Trip | undefined> {
 /** Stores a trip and covers the cells of its recorded ground travel. Returns its id. */
 export async function createTrip(database: Queryable, newTrip: NewTrip): Promise<string> {
   const trip = toTripRow(newTrip);
-  await insertTrip(database, trip, newTrip.path);
+  await insertTrip(database, trip);
   return trip.id;
 }
 
-export async function insertTrip(
-  database: Queryable,
-  trip: Trip,
-  path = decodePath(trip.pathJson),
-): Promise<void> {
+export async function insertTrip(database: Queryable, trip: Trip): Promise<void> {
   await database.insert(trips).values(trip);
-  const cellIds = trip.transportTagId === TRANSPORT_TAGS.flying.id ? [] : listPathCells(path);
+  const cellIds =
+    trip.transportTagId === TRANSPORT_TAGS.flying.id
+      ? []
+      : listPathCells(decodePath(trip.pathJson));
   if (cellIds.length === 0) return;
   await database
     .insert(tripCells)

@@ -21,12 +21,19 @@ export function moveDeparture(trips: Trip[], from: VisitRecord, to: VisitRecord)
   return trips.map(trip => (trip.fromVisitId === from.id ? { ...trip, fromVisitId: to.id } : trip));
 }
 
-/** Moves the ends of the trips that touch `before` to `after`. A trip left with no time is removed. */
+/**
+ * Moves the ends of the visit's trips to its times in `after`, except across a gap in the
+ * recording. A trip left with no time is removed.
+ */
 export function followVisit(trips: Trip[], before: VisitRecord, after: VisitRecord): Trip[] {
   return trips
     .map(trip => {
-      if (trip.toVisitId === before.id && trip.end === before.start) return endAtVisit(trip, after);
-      if (trip.fromVisitId === before.id && trip.start === before.end)
+      if (trip.toVisitId === before.id && trip.end >= Math.min(before.start, after.start))
+        return endAtVisit(trip, after);
+      if (
+        trip.fromVisitId === before.id &&
+        trip.start <= Math.max(toRange(before).end, toRange(after).end)
+      )
         return startAtVisit(trip, after);
       return trip;
     })

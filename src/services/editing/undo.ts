@@ -7,6 +7,10 @@ import { listChanged, writeRecords } from './write-records';
 export interface AppliedEdit {
   before: Records;
   after: Records;
+  /** The time that the changed records span. */
+  range: TimeRange;
+  /** The stored state of `range` right after the edit. */
+  fingerprint: string;
 }
 
 export async function applyEdit(
@@ -15,19 +19,18 @@ export async function applyEdit(
   after: Records,
 ): Promise<AppliedEdit> {
   await writeRecords(transaction, before, after);
-  return { before, after };
+  const range = getEditedRange(before, after);
+  return { before, after, range, fingerprint: await loadFingerprint(transaction, range) };
 }
 
 /** Reverts an edit. Returns false, and changes nothing, if that time has changed again since. */
 export async function undoEdit(transaction: Queryable, edit: AppliedEdit): Promise<boolean> {
-  const range = getEditedRange(edit);
-  const current = await loadRecords(transaction, [range]);
-  if (getFingerprint(current, range) !== getFingerprint(edit.after, range)) return false;
+  if ((await loadFingerprint(transaction, edit.range)) !== edit.fingerprint) return false;
   await writeRecords(transaction, edit.after, edit.before);
   return true;
 }
 
-function getEditedRange({ before, after }: AppliedEdit): TimeRange {
+function getEditedRange(before: Records, after: Records): TimeRange {
   const ranges = [
     ...listChanged(before.visits, after.visits),
     ...listChanged(after.visits, before.visits),
@@ -40,29 +43,14 @@ function getEditedRange({ before, after }: AppliedEdit): TimeRange {
   };
 }
 
-/** Leaves out the weather, which is filled in without the user. */
-function getFingerprint({ visits, trips }: Records, range: TimeRange): string {
-  return JSON.stringify([
-    visits
-      .filter(visit => overlapsRange(toRange(visit), range))
-      .map(visit => [
-        visit.id,
-        visit.placeId,
-        visit.start,
-        visit.end,
-        visit.note,
-        visit.rating,
-        visit.tagIds,
-      ]),
-    trips
-      .filter(trip => overlapsRange(trip, range))
-      .map(trip => [
-        trip.id,
-        trip.start,
-        trip.end,
-        trip.fromVisitId,
-        trip.toVisitId,
-        trip.transportTagId,
-      ]),
-  ]);
+/**
+ * Includes the nearest trip on each side, which may link to an edited visit. Leaves out the
+ * weather, which is filled in without the user.
+ */
+async function loadFingerprint(database: Queryable, range: TimeRange): Promise<string> {
+  const { visits, trips } = await loadRecords(database, [range]);
+  const editedVisits = visits
+    .filter(visit => overlapsRange(toRange(visit), range))
+    .map(({ weatherId, weatherStatus, weatherAttemptCount, ...fields }) => fields);
+  return JSON.stringify([editedVisits, trips]);
 }

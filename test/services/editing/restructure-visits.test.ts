@@ -13,6 +13,7 @@ import {
 import { undoEdit } from '@/services/editing/undo';
 import {
   addTag,
+  addTrip,
   createMorning,
   describeHistory,
   findVisit,
@@ -204,6 +205,15 @@ describe('split', () => {
         ...labels,
         placeId: cafe.placeId,
       });
+  });
+
+  it('refuses an undo after a trip has left the second part', async () => {
+    const { database, places, office } = await createMorning();
+    const edit = await runEdit(database, splitVisit, office.id, parseTime('10:00'), NOW);
+    const secondPart = (await listVisits(database)).at(-1);
+    await addTrip(database, secondPart, await addVisit(database, places.home, { start: '12:30' }));
+
+    expect(await runEdit(database, undoEdit, edit)).toBe(false);
   });
 
   it('rejects a time outside the visit', async () => {
