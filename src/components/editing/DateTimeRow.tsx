@@ -70,7 +70,6 @@ export function DateTimeRow(props: DateTimeRowProps): ReactElement {
           />
         ))}
       </View>
-      {error !== undefined && <FieldError message={error} className="px-3.5 pb-2.5" />}
       {openPicker !== null && (
         <DateTimePicker
           key={openPicker}
@@ -82,6 +81,7 @@ export function DateTimeRow(props: DateTimeRowProps): ReactElement {
           onClose={() => onOpenPicker(null)}
         />
       )}
+      {error !== undefined && <FieldError message={error} className="px-3.5 pb-2.5" />}
     </View>
   );
 }
@@ -103,7 +103,12 @@ function ValuePill({ label, value, isOpen, isInvalid, onPress }: ValuePillProps)
       className="min-h-11 justify-center"
       onPress={onPress}
     >
-      <View className={mergeClasses('rounded-full px-3.5 py-2', isOpen ? 'bg-accent' : 'bg-muted')}>
+      <View
+        className={mergeClasses(
+          'rounded-full px-3.5 py-2',
+          isOpen && !isInvalid ? 'bg-accent' : 'bg-muted',
+        )}
+      >
         <Text
           variant="label"
           tone={isInvalid ? 'destructive' : tone}

@@ -13,6 +13,8 @@ import type { PlaceChoice } from '@/lib/editing/types';
 import type { Coordinate } from '@/lib/geo/coordinate';
 import { PlaceOptions } from './PlaceOptions';
 
+const LONG_NAME_LENGTH = 32;
+
 interface PlaceHeaderProps {
   place: PlaceChoice;
   /** Follows the city, such as "14th visit". */
@@ -45,7 +47,7 @@ export function PlaceHeader({
   const heading = (
     <>
       <View className="flex-row items-center gap-0.5">
-        <Text variant="title" numberOfLines={3} className="shrink">
+        <Text variant={name.length > LONG_NAME_LENGTH ? 'headline' : 'title'} className="shrink">
           {name}
         </Text>
         {placeId !== null && <ChevronRight size={20} color={colors.mutedForeground} />}

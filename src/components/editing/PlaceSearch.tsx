@@ -9,7 +9,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useIsOnline } from '@/hooks/use-app-state';
 import { usePlaceSearch } from '@/hooks/use-place-choices';
 import { useSettings } from '@/hooks/use-settings';
-import { findSavedPlace, toSuggestion } from '@/lib/editing/place-choices';
+import { listUnlistedResults, toSuggestion } from '@/lib/editing/place-choices';
 import type { PlaceChoice } from '@/lib/editing/types';
 import type { Coordinate } from '@/lib/geo/coordinate';
 import { PALETTE } from '@/lib/theme/colors';
@@ -61,13 +61,14 @@ function SearchResults({ text, near, savedPlaces, onSelect }: SearchResultsProps
     );
     return <StatusRow title={t('editing.search.failed')} trailing={retryButton} />;
   }
-  if (query.data.length === 0) return <StatusRow title={t('editing.search.empty', { text })} />;
+  const results = listUnlistedResults(query.data, savedPlaces, text);
+  if (results.length === 0) return <StatusRow title={t('editing.search.empty', { text })} />;
   return (
     <PlaceList
       title={t('editing.search.title')}
-      suggestions={query.data.map(place => toSuggestion(place, near))}
+      suggestions={results.map(place => toSuggestion(place, near))}
       selectedId={null}
-      onSelect={place => onSelect(findSavedPlace(savedPlaces, place) ?? place)}
+      onSelect={onSelect}
     />
   );
 }

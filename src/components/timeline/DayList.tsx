@@ -12,6 +12,7 @@ import { DaySummaryCard } from './DaySummaryCard';
 import { EmptyDay } from './EmptyDay';
 import { GapRow } from './GapRow';
 import { HomeOfferCard } from './HomeOfferCard';
+import { ListCell } from './ListCell';
 import { OffsetChangeRow } from './OffsetChangeRow';
 import { TimelineBanners } from './TimelineBanners';
 import { MovingRow, TripRow } from './TripRow';
@@ -40,6 +41,7 @@ export function DayList({ day, records, now, today }: DayListProps): ReactElemen
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       renderItem={({ item }) => <Row row={item} day={day} />}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingBottom: hubInset + FLOATING_BUTTON_CLEARANCE }}

@@ -31,15 +31,18 @@ export function createPlaceChoice(
   };
 }
 
-/** The saved place that a search result stands for, so that choosing it makes no duplicate. */
-export function findSavedPlace(
+/**
+ * Replaces each search result that is already saved with the saved place, so that choosing it
+ * makes no duplicate, and leaves out those that `listMatchingPlaces` finds for `text`.
+ */
+export function listUnlistedResults(
+  results: PlaceChoice[],
   places: PlaceChoice[],
-  result: PlaceChoice,
-): PlaceChoice | undefined {
-  return places.find(
-    place =>
-      getDistanceM(place, result) <= place.radiusM &&
-      foldText(place.name ?? '') === foldText(result.name ?? ''),
+  text: string,
+): PlaceChoice[] {
+  const choices = results.map(result => places.find(place => isSamePlace(place, result)) ?? result);
+  return [...new Set(choices)].filter(
+    place => place.id === null || !matchesText(place, foldText(text)),
   );
 }
 
@@ -85,9 +88,7 @@ export function listMatchingPlaces(
   text: string,
 ): PlaceSuggestion[] {
   const foldedText = foldText(text);
-  const matches = places.filter(({ name, city }) =>
-    foldText(`${name ?? ''}\n${city ?? ''}`).includes(foldedText),
-  );
+  const matches = places.filter(place => matchesText(place, foldedText));
   return sortByDistance(matches, near).slice(0, MATCH_COUNT);
 }
 
@@ -95,4 +96,15 @@ function sortByDistance(places: PlaceChoice[], near: Coordinate | null): PlaceSu
   return places
     .map(place => toSuggestion(place, near))
     .sort((left, right) => (left.distanceM ?? 0) - (right.distanceM ?? 0));
+}
+
+function matchesText({ name, city }: PlaceChoice, foldedText: string): boolean {
+  return foldText(`${name ?? ''}\n${city ?? ''}`).includes(foldedText);
+}
+
+function isSamePlace(place: PlaceChoice, result: PlaceChoice): boolean {
+  return (
+    getDistanceM(place, result) <= place.radiusM &&
+    foldText(place.name ?? '') === foldText(result.name ?? '')
+  );
 }
