@@ -10,6 +10,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { useThemeColors } from './theme';
+import { useShowToast } from './Toast';
 import { useAndroidBackButton } from './use-android-back-button';
 
 const CLOSE_ANIMATION_MS = 250;
@@ -61,7 +62,10 @@ function SheetPanel({
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  const showToast = useShowToast();
   useAndroidBackButton(isOpen, onClose);
+  // An earlier toast would cover the sheet's buttons.
+  useEffect(() => showToast(null), [showToast]);
 
   useEffect(() => {
     if (isOpen) return sheet.current?.snapToIndex(0);

@@ -24,10 +24,10 @@ export interface Toast {
   action?: Action;
 }
 
-const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+const ToastContext = createContext<((toast: Toast | null) => void) | null>(null);
 
-/** Returns a function that shows a toast. The toast outlives the screen that showed it. */
-export function useShowToast(): (toast: Toast) => void {
+/** Returns a function that shows a toast, which outlives its screen, or with null dismisses it. */
+export function useShowToast(): (toast: Toast | null) => void {
   const showToast = useContext(ToastContext);
   if (showToast === null) throw new Error('ToastProvider is missing above this component');
   return showToast;
