@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { listVisits } from '@/db/repositories/visits';
 import { listWidgetConfigs, saveWidgetConfig } from '@/db/repositories/widget-configs';
 import { STARTER_ACTIVITIES } from '@/lib/labels/starter-labels';
@@ -79,7 +79,8 @@ it('asks where a visit began when a shortcut had no position', async () => {
 
   await runOnPhone(() => phone.commandQueue.enqueue('startVisit', parseTime('15:00')));
   await screen.findByText(/on Wednesday,? 14 January at 15:00/);
-  await press(/^Office$/);
+  const suggestion = await screen.findByLabelText('Office');
+  await runOnPhone(() => fireEvent.press(suggestion));
 
   expect((await listVisits(database))[1]).toMatchObject({
     source: 'manual',
