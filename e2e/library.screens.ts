@@ -14,6 +14,14 @@ function fillField(page: Page, name: string, text: string): Promise<void> {
 
 test('tags and activities', async ({ page, preview }) => {
   await preview.open();
+  await clickButton(page, /^Noodle Corner, /);
+  await clickButton(page, /Add tag$/);
+  await preview.capture('library-tag-picker');
+  await fillField(page, 'Find or create a tag', 'in');
+  await preview.capture('library-tag-picker-create');
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Back');
+
   await page.getByRole('tab', { name: 'Insights' }).click();
   await clickButton(page, 'Tags');
   await preview.capture('library-tags');
