@@ -65,3 +65,9 @@ it('finds nothing for blank text', async () => {
 it('reports that there are more results than the limit', async () => {
   expect(await runSearch('sao', 1)).toMatchObject({ items: [expect.anything()], hasMore: true });
 });
+
+it('finds the same visits for a term that hundreds of places match', async () => {
+  for (let index = 0; index < 500; index += 1) await addPlace(database, { city: 'São Paulo' });
+
+  expect(await searchPlaceNames('sao')).toEqual(['Market', 'Café Łódź']);
+});
