@@ -22,7 +22,7 @@ it('opens the last imported day from the summary', async () => {
 
   await press('Show in Timeline');
 
-  expect(await screen.findByText('8 h 40 min')).toBeOnTheScreen();
+  expect(await screen.findByText(/8 h 40 min$/)).toBeOnTheScreen();
 });
 
 it('names the cause of a refusal', async () => {
