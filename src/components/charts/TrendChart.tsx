@@ -65,7 +65,7 @@ function LoadedTrend({
         </View>
         {bucket ? (
           <Caption>
-            {t(trend.countsTrips ? 'insights.tripCount' : 'common.visitCount', {
+            {t(trend.countsTrips ? 'library.tripCount' : 'common.visitCount', {
               count: bucket.count,
             })}
           </Caption>

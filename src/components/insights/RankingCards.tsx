@@ -36,7 +36,7 @@ export function RankingCards({ overview }: { overview: Overview }): ReactElement
         rows={overview.transports.map(transport => ({
           ...transport,
           icon: TRANSPORT_ICONS[transport.builtInTransport ?? 'custom'],
-          detail: `${formatter.formatDistance(transport.distanceM)} · ${t('insights.tripCount', { count: transport.count })}`,
+          detail: `${formatter.formatDistance(transport.distanceM)} · ${t('library.tripCount', { count: transport.count })}`,
         }))}
         onOpenRow={openTag}
       />

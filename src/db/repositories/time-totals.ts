@@ -8,7 +8,7 @@ import { activities, places, tags, trips, visits, visitTags } from '../schema';
 import { isTripAround } from './trips';
 import { isVisitAround } from './visits';
 
-/** Beyond this, reading a label's whole history is cheaper than sorting the visits in the range. */
+/** Beyond this, reading all places or tag links costs less than a look-up for each visit. */
 const LONG_RANGE_MS = 730 * DAY_MS;
 const ZERO_TOTAL: Total = { durationMs: 0, count: 0 };
 
@@ -20,7 +20,10 @@ interface RangeAggregate {
 }
 
 function createAggregate(start: SQL, end: SQL, isAround: SQL, range: TimeRange): RangeAggregate {
-  const rowDurationMs = sql`(min(${end}, ${range.end}) - max(${start}, ${range.start}))`;
+  // Only the rows at the two ends need clipping, and a comparison costs less than min and max.
+  const rowDurationMs = sql`case when ${start} >= ${range.start} and ${end} <= ${range.end}
+    then ${end} - ${start}
+    else min(${end}, ${range.end}) - max(${start}, ${range.start}) end`;
   return {
     condition: sql`${isAround} and ${start} < ${range.end} and ${end} > ${range.start}`,
     rowDurationMs,
@@ -120,7 +123,7 @@ export function listPersonTotals(
   const { columns, condition } = aggregateVisits(range, now);
   const query = database.select({ id: tags.id, name: tags.name, color: tags.color, ...columns });
   const joined = isLongRange(range)
-    ? query.from(tags).crossJoin(visitTags).crossJoin(visits)
+    ? query.from(visitTags).crossJoin(tags).crossJoin(visits)
     : query.from(visits).crossJoin(visitTags).crossJoin(tags);
   return joined
     .where(
