@@ -6,7 +6,7 @@ import { addTag } from '../support/labels';
 
 async function seedHistory(database) {
   await addTag(database, 'Sam', { kind: 'person' });
-  const place = await addPlace(database, { name: 'Café Aurora' });
+  const place = await addPlace(database, { name: 'Café Aurora', city: 'Lisbon' });
   await addVisit(database, place, { start: '09:00', end: '10:00', note: 'Custard tarts' });
 }
 
@@ -69,7 +69,7 @@ it('opens the day of a search result', async () => {
 it('shows the new name of a renamed place', async () => {
   await openScreen('Search', 'Timeline');
   await typeText('Search your history', 'cafe');
-  await press(/^Café Aurora$/);
+  await press('Café Aurora, Lisbon');
   await press('Edit place');
 
   await typeText('Name', 'Pastelaria');

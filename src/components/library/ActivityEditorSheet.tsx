@@ -6,6 +6,7 @@ import { EditorSheet, type EditorState } from '@/components/labels/EditorSheet';
 import { NameField } from '@/components/labels/NameField';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { type Activity, useActivities, useSaveActivity } from '@/hooks/use-labels';
 import type { ActivityDraft } from '@/lib/labels/activities';
@@ -63,9 +64,9 @@ function ActivityForm(props: ActivityFormProps): ReactElement {
   const [wasRejected, setWasRejected] = useState(false);
   const rule = getActivityNameRule(activities, draft.id);
   const isSymbolValid = isSingleSymbol(draft.symbol);
+  const isValid = findNameProblem(draft.name, rule) === null && isSymbolValid;
 
   function submitForm(): void {
-    const isValid = findNameProblem(draft.name, rule) === null && isSymbolValid;
     setWasRejected(!isValid);
     if (isValid) saveActivity.mutate(draft, { onSuccess: onSaved });
   }
@@ -97,6 +98,12 @@ function ActivityForm(props: ActivityFormProps): ReactElement {
       />
       <SymbolGrid value={draft.symbol} onChange={symbol => changeDraft({ symbol })} />
       <ColorField value={draft.color} onChange={color => changeDraft({ color })} />
+      {/* On a small screen the fields and their messages are scrolled out of view here. */}
+      {wasRejected && !isValid && (
+        <Text variant="secondary" tone="destructive" className="text-center">
+          {t('library.activities.invalidForm')}
+        </Text>
+      )}
       <View className="mt-1 gap-1">
         <Button
           size="large"
