@@ -1,8 +1,8 @@
-import { eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { Queryable } from '@/db/database';
 import { isTripAround } from '@/db/repositories/trips';
 import { isVisitAround } from '@/db/repositories/visits';
-import { places, type Trip, trips, type Visit, visits, visitTags } from '@/db/schema';
+import { places, type Trip, trips, type Visit, visits } from '@/db/schema';
 import type { Coordinate } from '@/lib/geo/coordinate';
 import type { TimeRange } from '@/lib/time/days';
 
@@ -61,25 +61,15 @@ export async function loadRecords(database: Queryable, intervals: Interval[]): P
   return records;
 }
 
-async function listVisitRecords(database: Queryable, condition: SQL): Promise<VisitRecord[]> {
+function listVisitRecords(database: Queryable, condition: SQL): Promise<VisitRecord[]> {
   const { lat, lon, timeZone, cellId } = places;
-  const rows = await database
-    .select({ ...getTableColumns(visits), place: { lat, lon, timeZone, cellId } })
+  const tagIds =
+    sql`(select json_group_array(tag_id) from visit_tags where visit_id = visits.id)`.mapWith(
+      (json: string) => (JSON.parse(json) as string[]).sort(),
+    );
+  return database
+    .select({ ...getTableColumns(visits), tagIds, place: { lat, lon, timeZone, cellId } })
     .from(visits)
     .innerJoin(places, eq(places.id, visits.placeId))
     .where(condition);
-  const links = await database
-    .select()
-    .from(visitTags)
-    .where(
-      inArray(
-        visitTags.visitId,
-        rows.map(row => row.id),
-      ),
-    )
-    .orderBy(visitTags.visitId, visitTags.tagId);
-  return rows.map(row => ({
-    ...row,
-    tagIds: links.filter(link => link.visitId === row.id).map(link => link.tagId),
-  }));
 }

@@ -7,11 +7,13 @@ import type { EditImpact, PlaceChoice, VisitChanges } from '@/lib/editing/types'
 import { hasErrors, validateVisit, type VisitErrors } from '@/lib/editing/validation';
 import { getCellId } from '@/lib/explorer/cells';
 import { DEFAULT_ACTIVITY_ID } from '@/lib/labels/starter-labels';
+import type { TimeRange } from '@/lib/time/days';
+import { overlapsRange } from '@/lib/time/range-index';
 import { getUtcOffsetMin } from '@/lib/time/time-zone';
 import { setPlaceDefaultActivity } from '@/services/library/places';
 import { loadImpact } from './load-impact';
 import { PENDING_WEATHER, planInsertion, planMove, withEnd, withStart } from './plan-visits';
-import { getVisitRecord, loadRecords, type Records, type VisitRecord } from './records';
+import { getVisitRecord, loadRecords, type Records, toRange, type VisitRecord } from './records';
 import { writeRecords } from './write-records';
 
 export interface SaveRequest {
@@ -65,8 +67,13 @@ async function planSave(
   }
   if (stored.start === visit.start && stored.end === visit.end && stored.placeId === visit.placeId)
     return { before: { visits: [stored], trips: [] }, after: { visits: [visit], trips: [] } };
-  const before = await loadRecords(database, [stored, visit]);
+  const before = await loadRecords(database, uniteRanges(toRange(stored), toRange(visit)));
   return { before, after: planMove(before, stored, visit) };
+}
+
+function uniteRanges(left: TimeRange, right: TimeRange): TimeRange[] {
+  if (!overlapsRange(left, right)) return [left, right];
+  return [{ start: Math.min(left.start, right.start), end: Math.max(left.end, right.end) }];
 }
 
 /** Leaves out names, which a look-up may fill in while the prompt is open. */

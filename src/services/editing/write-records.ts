@@ -1,8 +1,8 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '@/db/database';
 import { coverCells, uncoverCells } from '@/db/repositories/covered-cells';
-import { deleteTrip, insertTrip } from '@/db/repositories/trips';
-import { tags, type Visit, visits, visitTags } from '@/db/schema';
+import { deleteTrip, insertTrip, replaceTrip } from '@/db/repositories/trips';
+import { tags, type Trip, trips, type Visit, visits, visitTags } from '@/db/schema';
 import type { Records, VisitRecord } from './records';
 
 /** Makes the database, which holds `before`, hold `after`. Only changed fields are written. */
@@ -22,8 +22,13 @@ export async function writeRecords(
   for (const visit of after.visits) {
     if (!before.visits.some(({ id }) => id === visit.id)) await insertVisit(transaction, visit);
   }
-  for (const trip of listChanged(before.trips, after.trips)) await deleteTrip(transaction, trip.id);
-  for (const trip of listChanged(after.trips, before.trips)) await insertTrip(transaction, trip);
+  for (const trip of before.trips) {
+    if (!after.trips.some(({ id }) => id === trip.id)) await deleteTrip(transaction, trip.id);
+  }
+  for (const trip of listChanged(after.trips, before.trips)) {
+    const stored = before.trips.find(({ id }) => id === trip.id);
+    await (stored ? updateTrip(transaction, stored, trip) : insertTrip(transaction, trip));
+  }
 }
 
 /** The `items` that have no equal among `others`. */
@@ -80,6 +85,13 @@ async function updateVisit(
     await uncoverCells(transaction, [before.place.cellId], before.start);
     await coverCells(transaction, [after.place.cellId], after.start);
   }
+}
+
+async function updateTrip(transaction: Queryable, before: Trip, after: Trip): Promise<void> {
+  const changes = getChangedFields(before, after);
+  const changesCells = 'start' in changes || 'pathJson' in changes || 'transportTagId' in changes;
+  if (changesCells) await replaceTrip(transaction, after);
+  else await transaction.update(trips).set(changes).where(eq(trips.id, after.id));
 }
 
 /** Skips a tag that has been deleted since the user chose it. */
