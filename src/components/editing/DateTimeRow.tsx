@@ -52,10 +52,14 @@ export function DateTimeRow(props: DateTimeRowProps): ReactElement {
   return (
     <View>
       <View className="min-h-[52px] flex-row flex-wrap items-center justify-end gap-x-1.5 px-3.5 py-1">
-        <Text className="min-w-16 flex-1">
-          {label}
-          {detail !== undefined && <Text variant="secondary" tone="muted">{` · ${detail}`}</Text>}
-        </Text>
+        <View className="min-w-16 flex-1 flex-row flex-wrap items-baseline gap-x-2">
+          <Text>{label}</Text>
+          {detail !== undefined && (
+            <Text variant="secondary" tone="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
         {(['date', 'time'] as const).map(mode => (
           <ValuePill
             key={mode}

@@ -40,7 +40,7 @@ export function PlaceHeader({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { id: placeId } = place;
   const name = place.name ?? t('common.unnamedPlace');
-  const location = place.city ?? formatter.formatCoordinate(place);
+  const location = place.city ?? (place.name === null && formatter.formatCoordinate(place));
   const subtitle = [location, placeId === null ? t('editing.place.new') : detail]
     .filter(Boolean)
     .join(' · ');
