@@ -37,8 +37,18 @@ const captureView: ViewCapturer['captureView'] = async (view, size) => {
   // In the browser, a View's ref is its element.
   const element = view as unknown as HTMLElement;
   const scale = size.width / element.offsetWidth;
-  return encodeJpeg(await renderToCanvas(element, { scale, logging: false }), size);
+  return encodeJpeg(
+    await renderToCanvas(element, { scale, logging: false, onclone: replaceSvgFonts }),
+    size,
+  );
 };
+
+/** Each SVG is drawn as a separate image, which cannot use the page's web fonts. */
+function replaceSvgFonts(clone: Document): void {
+  for (const text of clone.querySelectorAll<SVGElement>('svg text, svg tspan')) {
+    text.style.setProperty('font-family', 'sans-serif', 'important');
+  }
+}
 
 /** The fake "PDF" is HTML, so sharing it opens the print dialog, which can save a real one. */
 function addPrintDialog({ shareSheet, fileSystem }: FakeDependencies): void {

@@ -6,10 +6,10 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { WeatherBadge } from '@/components/weather/WeatherBadge';
-import { describeVisitBlock, getVisitName } from '@/lib/journal/describe-visit-block';
 import { useFormatter } from '@/hooks/contexts';
+import { getStartDay } from '@/lib/journal/day-range';
+import { describeVisitBlock, getVisitName } from '@/lib/journal/describe-visit-block';
 import { PALETTE } from '@/lib/theme/colors';
-import { toDayKey, toWallTime } from '@/lib/time/days';
 import type { TimelineVisit } from '@/lib/timeline/types';
 
 const AVATAR_SIZE = 40;
@@ -43,8 +43,7 @@ export function VisitBlockCard({ visit }: { visit: TimelineVisit | null }): Reac
       />
     );
   }
-  const startDay = toDayKey(toWallTime(visit.start, visit.startOffsetMin));
-  const date = formatter.formatDay(startDay, 'weekdayDayMonthShort');
+  const date = formatter.formatDay(getStartDay(visit), 'weekdayDayMonthShort');
   return (
     <VisitCard
       name={getVisitName(visit, t)}

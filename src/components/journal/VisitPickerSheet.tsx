@@ -1,23 +1,13 @@
-import Circle from 'lucide-react-native/icons/circle';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { useThemeColors } from '@/components/ui/theme';
-import { useFormatter } from '@/hooks/contexts';
 import { useVisitsInRange } from '@/hooks/use-journal';
 import { getDayOfSpan } from '@/lib/journal/day-range';
-import { describeVisitBlock, getVisitName } from '@/lib/journal/describe-visit-block';
 import type { TravelogueContent } from '@/lib/journal/types';
-import type { DayKey } from '@/lib/time/days';
-import type { TimelineVisit } from '@/lib/timeline/types';
+import { DayVisits } from './DayVisits';
 
 const DAYS_PER_PAGE = 14;
 
@@ -71,7 +61,13 @@ export function VisitPickerSheet({
     />
   );
   return (
-    <Sheet isTall isOpen={isOpen} onClose={onClose} title={t('journal.add.visit')}>
+    <Sheet
+      isTall
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('journal.add.visit')}
+      footer={availableIds.length > 0 && addButton}
+    >
       <QueryState query={query} skeletonHeights={[180, 180]}>
         {() =>
           days
@@ -107,76 +103,6 @@ export function VisitPickerSheet({
           />
         </EmptyState>
       )}
-      {availableIds.length > 0 && addButton}
     </Sheet>
-  );
-}
-
-interface DayVisitsProps {
-  day: DayKey;
-  visits: TimelineVisit[];
-  /** The visits that the travelogue does not have yet. */
-  availableIds: string[];
-  selectedIds: string[];
-  onSelect: (visitIds: string[], isSelected: boolean) => void;
-}
-
-function DayVisits({
-  day,
-  visits,
-  availableIds,
-  selectedIds,
-  onSelect,
-}: DayVisitsProps): ReactElement {
-  const { t } = useTranslation();
-  const colors = useThemeColors();
-  const formatter = useFormatter();
-  const date = formatter.formatDay(day, 'weekdayDayMonth');
-  const dayIds = visits.map(visit => visit.id).filter(id => availableIds.includes(id));
-  const isDaySelected = dayIds.every(id => selectedIds.includes(id));
-  const action = t(isDaySelected ? 'journal.visits.clearDay' : 'journal.visits.selectDay');
-
-  function renderRow(visit: TimelineVisit): ReactElement {
-    const time = formatter.formatTime(visit.start, visit.startOffsetMin);
-    const isSelected = selectedIds.includes(visit.id);
-    const row = {
-      title: getVisitName(visit, t),
-      subtitle: describeVisitBlock(visit, time, formatter),
-      leading: <Avatar symbol={visit.activity.symbol} color={visit.activity.color} size={36} />,
-    };
-    return dayIds.includes(visit.id) ? (
-      <ListRow
-        key={visit.id}
-        {...row}
-        isSelected={isSelected}
-        trailing={
-          !isSelected && <Circle size={20} color={colors.mutedForeground} strokeWidth={1.5} />
-        }
-        onPress={() => onSelect([visit.id], !isSelected)}
-      />
-    ) : (
-      <ListRow key={visit.id} {...row} value={t('journal.visits.added')} />
-    );
-  }
-
-  return (
-    <View>
-      <View className="min-h-11 flex-row items-center pl-1">
-        <Text role="heading" variant="label" className="flex-1">
-          {date}
-        </Text>
-        {dayIds.length > 0 && (
-          <Button
-            variant="link"
-            haptic="selection"
-            label={action}
-            aria-label={`${action}, ${date}`}
-            className="px-2"
-            onPress={() => onSelect(dayIds, !isDaySelected)}
-          />
-        )}
-      </View>
-      <ListGroup>{visits.map(renderRow)}</ListGroup>
-    </View>
   );
 }

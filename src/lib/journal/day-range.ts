@@ -14,9 +14,13 @@ export function containsDay({ from, to }: DayRange, day: DayKey): boolean {
   return day >= from && day <= to;
 }
 
+export function getStartDay(span: Span): DayKey {
+  return toDayKey(toWallTime(span.start, span.startOffsetMin));
+}
+
 /** The local day on which `span` began, or the first day of `range` if it lasted into that day. */
 export function getDayOfSpan(span: Span, range: DayRange): DayKey {
-  const startDay = toDayKey(toWallTime(span.start, span.startOffsetMin));
+  const startDay = getStartDay(span);
   const reachesRange =
     span.end === null ||
     toWallTime(span.end, span.endOffsetMin ?? span.startOffsetMin) > getWallMidnight(range.from);

@@ -6,6 +6,8 @@ import type { PlaceLabel } from '@/lib/timeline/types';
 export const SKETCH_SIZE = { width: 320, height: 150 };
 const SKETCH_MARGIN = 26;
 const STOP_RADIUS = 10;
+const HALO_RADIUS = 20;
+const GRID_SPACING = 32;
 const MAXIMUM_STOP_COUNT = 12;
 /** Lengths are raised to this power, so that a flight and a short drive fit one drawing. */
 const DISTANCE_EXPONENT = 0.3;
@@ -62,7 +64,12 @@ export function drawRouteSketch(route: Route, colors: ThemeColors): string {
     return `<circle cx="${centerX}" cy="${centerY}" r="${STOP_RADIUS}" fill="${colors.primary}" stroke="${colors.accent}" stroke-width="2.5"/>
 <text x="${centerX}" y="${centerY + 3.5}" text-anchor="middle" font-size="10" font-weight="700" fill="${colors.primaryForeground}">${index + 1}</text>`;
   });
+  const halos = points.map(
+    ({ x, y }) => `<circle cx="${Math.round(x)}" cy="${Math.round(y)}" r="${HALO_RADIUS}"/>`,
+  );
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${SKETCH_SIZE.width} ${SKETCH_SIZE.height}">
+${drawGrid(colors.primary)}
+<g fill="${colors.primary}" fill-opacity="0.08">${halos.join('')}</g>
 <path d="${[...new Set(legs)].join('')}" fill="none" stroke="${colors.primary}" stroke-width="2" stroke-linecap="round" stroke-dasharray="0.5 5" opacity="0.8"/>
 ${markers.join('')}
 </svg>`;
@@ -131,4 +138,14 @@ function drawLeg(from: Point, to: Point): string {
   };
   const formatPoint = ({ x, y }: Point): string => `${Math.round(x)} ${Math.round(y)}`;
   return `M${formatPoint(from)}Q${formatPoint(control)} ${formatPoint(to)}`;
+}
+
+/** Faint lines like those of a map, and a compass needle that points north. */
+function drawGrid(color: string): string {
+  const { width, height } = SKETCH_SIZE;
+  const lines: string[] = [];
+  for (let x = GRID_SPACING; x < width; x += GRID_SPACING) lines.push(`M${x} 10V${height - 6}`);
+  for (let y = 27; y < height; y += GRID_SPACING) lines.push(`M12 ${y}H${width - 12}`);
+  return `<path d="${lines.join('')}" fill="none" stroke="${color}" stroke-width="0.6" opacity="0.14"/>
+<path d="M${width - 18} 12l5 14l-5 -4l-5 4Z" fill="${color}" opacity="0.45"/>`;
 }

@@ -1,18 +1,18 @@
 import type { PageLayout } from '@/lib/interfaces/journal';
 import { LIGHT_COLORS as COLORS } from '@/lib/theme/colors';
 
-/** The style sheet of the PDF. Photos are at most 400 px tall, so that two fit a page. */
+/** The style sheet of the PDF. Photos are at most 452 px tall, so that two fit an A4 page. */
 export function createStoryStyles({ width, height, margin }: PageLayout): string {
   return `
 @page { size: ${width}pt ${height}pt; margin: ${margin}pt; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
-  color: ${COLORS.foreground}; font: 14px/1.45 -apple-system, Roboto, Inter, sans-serif;
+  padding: 0 1px; color: ${COLORS.foreground}; font: 14px/1.45 -apple-system, Roboto, Inter, sans-serif;
   overflow-wrap: anywhere; word-wrap: break-word;
   -webkit-print-color-adjust: exact; print-color-adjust: exact;
 }
 .cover, .totals, .route, section, figure { page-break-inside: avoid; }
-.cover { height: 360px; margin-bottom: 28px; overflow: hidden; border-radius: 20px; }
+.cover { height: 400px; margin-bottom: 28px; overflow: hidden; border-radius: 20px; }
 .cover > * { display: block; width: 100%; height: 100%; object-fit: cover; }
 .eyebrow {
   display: block; color: ${COLORS.primary}; font-size: 12px; font-weight: 700;
@@ -36,11 +36,11 @@ b { font-weight: 700; }
 .route li { display: flex; padding: 2px 0; }
 .route b { flex: none; width: 22px; color: ${COLORS.primary}; }
 .text {
-  margin: 14px 0; font: 17px/1.6 Georgia, 'Noto Serif', serif; white-space: pre-wrap;
+  margin: 14px 0; font: 18px/1.6 Georgia, 'Noto Serif', serif; white-space: pre-wrap;
   orphans: 2; widows: 2;
 }
 figure { padding: 10px 0; text-align: center; }
-figure img { display: block; max-width: 100%; max-height: 400px; margin: 0 auto; border-radius: 16px; }
+figure img { display: block; max-width: 100%; max-height: 452px; margin: 0 auto; border-radius: 16px; }
 figcaption { padding-top: 8px; color: ${COLORS.mutedForeground}; white-space: pre-wrap; }
 figcaption:empty { display: none; }
 section { padding: 4px 0; }

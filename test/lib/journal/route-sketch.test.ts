@@ -8,7 +8,7 @@ function createPlace(name, { eastM = 0, city = 'London' } = {}) {
 
 function listMarkerXs(places) {
   const svg = drawRouteSketch(planRoute(places, 'Unnamed'), LIGHT_COLORS);
-  return [...svg.matchAll(/cx="([^"]+)"/g)].map(match => Number(match[1]));
+  return [...svg.matchAll(/<text x="([^"]+)"/g)].map(match => Number(match[1]));
 }
 
 const listNames = stops => stops.map(stop => stop.name);
