@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { openDatabase } from '@/db/open-database';
 import type { Size } from '@/lib/geo/mercator';
 import type { PickedPhoto, ViewCapturer } from '@/lib/interfaces/journal';
@@ -74,9 +75,8 @@ async function convertToJpeg(file: Blob): Promise<Uint8Array> {
   return encodeJpeg(image, { width: image.width * scale, height: image.height * scale });
 }
 
-async function encodeJpeg(source: CanvasImageSource, { width, height }: Size): Promise<Uint8Array> {
-  const canvas = new OffscreenCanvas(width, height);
+function encodeJpeg(source: CanvasImageSource, { width, height }: Size): Uint8Array {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
   canvas.getContext('2d')?.drawImage(source, 0, 0, width, height);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.9 });
-  return new Uint8Array(await blob.arrayBuffer());
+  return toByteArray(canvas.toDataURL('image/jpeg', 0.9).replace(/^.*,/, ''));
 }

@@ -39,10 +39,11 @@ export function BlockList({
       renderItem={({ item, index }) => renderBlock(item, index)}
       panGesture={Gesture.Pan().activeOffsetY(DRAG_ACTIVATION_OFFSET_Y)}
       autoscrollThresholdOffset={{ end: ADD_BAR_CLEARANCE }}
+      windowSize={9}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode="interactive"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingBottom: insets.bottom + ADD_BAR_CLEARANCE }}
       onReorder={({ from, to }) => blocks[from] && onMoveBlock(blocks[from], to)}

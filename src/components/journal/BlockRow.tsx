@@ -1,5 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
@@ -19,7 +19,7 @@ interface BlockContentProps {
   /** Gives a text block the keyboard when it appears. */
   autoFocus: boolean;
   onChangeText: (blockId: string, text: string) => void;
-  onBlur: () => void;
+  onBlur: (blockId: string) => void;
 }
 
 interface BlockRowProps extends BlockContentProps {
@@ -28,7 +28,11 @@ interface BlockRowProps extends BlockContentProps {
 }
 
 /** A block with its handle: a tap on the handle opens the options, and a long press drags. */
-export function BlockRow({ index, onShowOptions, ...content }: BlockRowProps): ReactElement {
+export const BlockRow = memo(function BlockRow({
+  index,
+  onShowOptions,
+  ...content
+}: BlockRowProps): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const { playHaptic } = useUiPlatform();
@@ -53,7 +57,7 @@ export function BlockRow({ index, onShowOptions, ...content }: BlockRowProps): R
       />
     </View>
   );
-}
+});
 
 function BlockContent({ block, autoFocus, onChangeText, onBlur }: BlockContentProps): ReactElement {
   const { t } = useTranslation();
@@ -67,7 +71,7 @@ function BlockContent({ block, autoFocus, onChangeText, onBlur }: BlockContentPr
           autoFocus={autoFocus}
           className="text-[16px] leading-[24px]"
           onChangeText={text => onChangeText(block.id, text)}
-          onBlur={onBlur}
+          onBlur={() => onBlur(block.id)}
         />
       );
     case 'photo':

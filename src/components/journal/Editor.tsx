@@ -47,6 +47,10 @@ export function Editor({
     setSheet(nextSheet);
   }
 
+  const showBlockOptions = (blockId: string): void => openSheet({ name: 'block', blockId });
+  // A row that is mounted again, after scrolling or a move, must not take the keyboard again.
+  const endAutoFocus = (blockId: string): void => setNewTextId(id => (id === blockId ? null : id));
+
   function addBlock(type: Block['type']): void {
     if (type === 'visit') return openSheet({ name: 'visits' });
     setFollowsEnd(true);
@@ -79,9 +83,9 @@ export function Editor({
               block={block}
               index={index}
               autoFocus={block.id === newTextId}
-              onBlur={() => setNewTextId(id => (id === block.id ? null : id))}
+              onBlur={endAutoFocus}
               onChangeText={text.setBlockText}
-              onShowOptions={blockId => openSheet({ name: 'block', blockId })}
+              onShowOptions={showBlockOptions}
             />
           )}
           followsEnd={followsEnd}

@@ -10,8 +10,8 @@ import { Artwork } from './Cover';
 /** The last one is on top. */
 const POSTCARDS = [
   { seed: 'coast', transform: [{ translateX: -62 }, { translateY: 8 }, { rotate: '-11deg' }] },
-  { seed: 'forest', transform: [{ translateX: 62 }, { translateY: 8 }, { rotate: '10deg' }] },
-  { seed: 'sunset', transform: [{ rotate: '-1deg' }] },
+  { seed: 'north', transform: [{ translateX: 62 }, { translateY: 8 }, { rotate: '10deg' }] },
+  { seed: 'fjord', transform: [{ rotate: '-1deg' }] },
 ];
 
 export function EmptyJournal({ onCreate }: { onCreate: () => void }): ReactElement {
