@@ -11,8 +11,8 @@ export type ShareFormat = keyof typeof SHARE_FORMATS;
 /** iOS captures a taller view as a blank image, and reports success. */
 const MAXIMUM_IMAGE_HEIGHT_PX = 4096;
 const PREFERRED_IMAGE_WIDTH_PX = 1080;
-/** Text is no longer sharp in a narrower image. */
-const MINIMUM_IMAGE_WIDTH_PX = 640;
+/** In pixels per point. Text is no longer sharp at a smaller scale. */
+const MINIMUM_IMAGE_SCALE = 1.8;
 
 const A4_PAGE = { width: 595, height: 842, margin: 44 };
 const LETTER_PAGE = { width: 612, height: 792, margin: 44 };
@@ -27,10 +27,8 @@ export function getImageSize(viewSize: Size): Size | null {
     PREFERRED_IMAGE_WIDTH_PX / viewSize.width,
     MAXIMUM_IMAGE_HEIGHT_PX / viewSize.height,
   );
-  const width = Math.round(viewSize.width * scale);
-  return width >= MINIMUM_IMAGE_WIDTH_PX
-    ? { width, height: Math.round(viewSize.height * scale) }
-    : null;
+  if (scale < MINIMUM_IMAGE_SCALE) return null;
+  return { width: Math.round(viewSize.width * scale), height: Math.round(viewSize.height * scale) };
 }
 
 export function getPageLayout(countryCode: string): PageLayout {
