@@ -4,13 +4,15 @@ export const DEMO_PHOTO_SIZE = { width: 1200, height: 800 };
 
 /** Pictures of our own, as SVG markup, that stand in for a traveller's photos. */
 export const DEMO_PHOTOS = {
-  lisbon: () => drawScene('#6FB3E8', '#FCEBD0', drawSun(300, 44) + drawTown() + drawTram()),
-  tower: () => drawScene('#F59A76', '#FDE3B0', drawSun(92, 128) + drawSea('#4F7FA8') + drawTower()),
-  douro: () => drawScene('#F2A65E', '#FDEFC8', drawSun(262, 74) + drawTerraces()),
-  fuji: () => drawScene('#7E9BDD', '#FBDDD6', drawSun(286, 72) + drawFuji() + drawBlossoms()),
-  torii: () =>
+  lisbon: (): string => drawScene('#6FB3E8', '#FCEBD0', drawSun(300, 44) + drawTown() + drawTram()),
+  tower: (): string =>
+    drawScene('#F59A76', '#FDE3B0', drawSun(92, 128) + drawSea('#4F7FA8') + drawTower()),
+  douro: (): string => drawScene('#F2A65E', '#FDEFC8', drawSun(262, 74) + drawTerraces()),
+  fuji: (): string =>
+    drawScene('#7E9BDD', '#FBDDD6', drawSun(286, 72) + drawFuji() + drawBlossoms()),
+  torii: (): string =>
     drawScene('#4B4C9B', '#F7BFAE', drawSun(180, 138) + drawSea('#55569A') + drawTorii()),
-  bamboo: () => drawScene('#EAF5C4', '#8CC487', drawBamboo()),
+  bamboo: (): string => drawScene('#EAF5C4', '#8CC487', drawBamboo()),
 };
 
 export type DemoPhotoName = keyof typeof DEMO_PHOTOS;
