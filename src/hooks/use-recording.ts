@@ -46,3 +46,8 @@ export function useRetryRecording(): () => void {
   const { recorder } = useServices();
   return () => void recorder.refresh();
 }
+
+export function useAcceptClock(): UseMutationResult<void, Error, void> {
+  const { recorder } = useServices();
+  return useMutation({ mutationFn: () => recorder.acceptClock() });
+}

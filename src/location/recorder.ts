@@ -17,6 +17,7 @@ import {
   type RecordingStatus,
 } from '@/lib/recording/recording-status';
 import type { CommandOutcome, ShortcutCommand } from '@/lib/shortcuts/commands';
+import { discardFutureHistory } from './discard-future';
 import { drainQueue } from './drain-queue';
 import { commitDetection, runDetection } from './run-detection';
 import { applyCommand, applyQueuedCommands } from './shortcuts/apply-commands';
@@ -32,6 +33,8 @@ export interface Recorder {
   /** Takes a fix, and wakes the source if the user left without the motion detector noticing. */
   checkForMissedDeparture(): Promise<void>;
   setPaused(isPaused: boolean): Promise<void>;
+  /** Ends `clockBehind` when the clock is right now, by discarding what is dated in the future. */
+  acceptClock(): Promise<void>;
   /** Applies a shortcut that the user ran inside the app. */
   runCommand(command: ShortcutCommand): Promise<CommandOutcome>;
   /** Runs `callback` while no detection is in progress, for work that changes its stored state. */
@@ -83,6 +86,12 @@ export function createRecorder(
     async setPaused(isRecordingPaused) {
       await database.runTransaction(transaction =>
         updateSettings(transaction, { isRecordingPaused }),
+      );
+      await refresh();
+    },
+    async acceptClock() {
+      await mutex.runExclusive(() =>
+        database.runTransaction(transaction => discardFutureHistory(transaction, clock.getTime())),
       );
       await refresh();
     },

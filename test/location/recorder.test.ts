@@ -196,6 +196,21 @@ describe('interruptions', () => {
     expect(await findOpenVisit(recorder.database)).toBeUndefined();
   });
 
+  it('records again after the user discards what a clock set ahead recorded', async () => {
+    const recorder = await startOpenVisit();
+    await recorder.ingestSamples([createSample({ time: '10:00' }), createStop('900:00', 9000)]);
+    await recorder.advanceTo('901:00');
+    await recorder.advanceTo('11:00');
+
+    await recorder.acceptClock();
+    await recorder.advanceTo('11:10');
+
+    expect(await listVisits(recorder.database)).toMatchObject([
+      { start: parseTime('09:00'), end: parseTime('10:00') },
+      { start: parseTime('11:00'), end: null },
+    ]);
+  });
+
   it('notices a missed departure when the app is opened', async () => {
     const recorder = await startOpenVisit();
     recorder.phone.clock.advance(HOUR_MS);

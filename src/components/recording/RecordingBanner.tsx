@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -15,8 +14,9 @@ import {
   useSetRecordingPaused,
 } from '@/hooks/use-recording';
 import type { RecordingStatus } from '@/lib/recording/recording-status';
+import { ClockBanner } from './ClockBanner';
 
-type Problem = Exclude<RecordingStatus, 'starting' | 'recording'>;
+type Problem = Exclude<RecordingStatus, 'starting' | 'recording' | 'clockBehind'>;
 
 const ICONS: Record<Problem, LucideIcon> = {
   paused: CirclePause,
@@ -26,7 +26,6 @@ const ICONS: Record<Problem, LucideIcon> = {
   approximate: LocateOff,
   whenInUse: LocateOff,
   powerSaving: BatteryLow,
-  clockBehind: ClockAlert,
   saveFailed: HardDrive,
 };
 
@@ -38,6 +37,7 @@ export function RecordingBanner({ status }: { status: RecordingStatus }): ReactE
   const requestLocation = useRequestLocation();
   const retryRecording = useRetryRecording();
   if (status === 'starting' || status === 'recording') return null;
+  if (status === 'clockBehind') return <ClockBanner />;
 
   const openSettings = { label: t('common.openSettings'), onPress: () => shell.openSettings() };
   const actions: Record<Problem, Action | undefined> = {
@@ -51,7 +51,6 @@ export function RecordingBanner({ status }: { status: RecordingStatus }): ReactE
     approximate: openSettings,
     whenInUse: openSettings,
     powerSaving: undefined,
-    clockBehind: undefined,
     saveFailed: { label: t('common.retry'), onPress: retryRecording },
   };
   return (
