@@ -19,6 +19,7 @@
     <!-- The file system library requests this, but the app writes only to its own storage. -->
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
+    <!-- TAndroidLame, a dependency of react-native-compressor, declares supportsRtl="true". -->
     <application
         android:name=".MainApplication"
         android:allowBackup="true"
@@ -28,7 +29,8 @@
         android:label="@string/app_name"
         android:supportsRtl="false"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}">
+        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        tools:replace="android:supportsRtl">
 
         <meta-data android:name="com.google.android.geo.API_KEY" android:value="${googleMapsKey}" />
         <meta-data android:name="com.transistorsoft.locationmanager.license" android:value="${locationLicense}" />
