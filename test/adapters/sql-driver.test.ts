@@ -1,6 +1,6 @@
 import { mkdir } from '@dr.pogodin/react-native-fs';
 import { open } from '@op-engineering/op-sqlite';
-import { openSqlDriver } from '@/adapters/storage/sql-driver';
+import { openSqlDriver, openSqlFile } from '@/adapters/storage/sql-driver';
 
 jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn() }));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
@@ -24,4 +24,13 @@ it('opens the database in a directory that is excluded from backups', async () =
   expect(mkdir).toHaveBeenLastCalledWith(open.mock.lastCall[0].location, {
     NSURLIsExcludedFromBackupKey: true,
   });
+});
+
+it('keeps the temporary files of any connection in memory', async () => {
+  const executeRaw = jest.fn();
+  open.mockReturnValue({ executeRaw });
+
+  await openSqlFile('/Library/Caches/copy.sqlite');
+
+  expect(executeRaw).toHaveBeenCalledWith('pragma temp_store = memory');
 });

@@ -5,6 +5,9 @@ import { DATA_DIRECTORY, prepareDataDirectory } from './directories';
 
 export const LIVE_DATABASE_PATH = `${DATA_DIRECTORY}/roamleaf.sqlite`;
 
+// `temp_store`: up to Android 12, SQLite finds no directory for temporary files, so `vacuum` and
+// large sorts or transactions would fail with a disk I/O error.
+const COMMON_PRAGMAS = ['busy_timeout = 5000', 'temp_store = memory'];
 // `synchronous = full`: samples leave the location queue right after their commit.
 const LIVE_PRAGMAS = ['journal_mode = wal', 'synchronous = full'];
 
@@ -17,7 +20,7 @@ export async function openSqlFile(path: string, pragmas: string[] = []): Promise
   const { directory, name } = splitPath(path);
   const connection = open({ name, location: directory });
   try {
-    for (const pragma of ['busy_timeout = 5000', ...pragmas])
+    for (const pragma of [...COMMON_PRAGMAS, ...pragmas])
       await connection.executeRaw(`pragma ${pragma}`);
   } catch (error) {
     connection.close();
