@@ -1,5 +1,6 @@
 import BackgroundGeolocation from 'react-native-background-geolocation';
 import { createLocationSource, registerLocationTask } from '@/adapters/location/location-source';
+import { MINUTE_MS } from '@/lib/time/durations';
 import { createI18n } from '@/locales/create-i18n';
 
 jest.mock('react-native-background-geolocation', () => {
@@ -105,10 +106,42 @@ it('does not restart a running source', async () => {
   expect(BackgroundGeolocation.start).not.toHaveBeenCalled();
 });
 
-it('has no position when the request times out', async () => {
-  BackgroundGeolocation.getCurrentPosition.mockRejectedValue(408);
+describe('requestPosition', () => {
+  function mockFix(ageMs) {
+    const timestamp = new Date(Date.now() - ageMs).toISOString();
+    BackgroundGeolocation.getCurrentPosition.mockResolvedValue({ ...RECORD, timestamp });
+  }
 
-  expect(await createSource().requestPosition()).toBeNull();
+  beforeEach(() => {
+    BackgroundGeolocation.getState.mockResolvedValue({ enabled: true });
+  });
+
+  it('returns the coordinate of a recent fix', async () => {
+    mockFix(0);
+
+    expect(await createSource().requestPosition()).toEqual({ lat: 51.5, lon: -0.1 });
+  });
+
+  it('has no position when the library returns an old fix', async () => {
+    mockFix(10 * MINUTE_MS);
+
+    expect(await createSource().requestPosition()).toBeNull();
+  });
+
+  it('has no position when the request times out', async () => {
+    BackgroundGeolocation.getCurrentPosition.mockRejectedValue(408);
+
+    expect(await createSource().requestPosition()).toBeNull();
+  });
+
+  it.each([true, false])('passes enabled=%s as the persist option', async enabled => {
+    BackgroundGeolocation.getState.mockResolvedValue({ enabled });
+    mockFix(0);
+
+    await createSource().requestPosition();
+
+    expect(BackgroundGeolocation.getCurrentPosition.mock.lastCall[0].persist).toBe(enabled);
+  });
 });
 
 it('runs the headless task for a location event only', async () => {

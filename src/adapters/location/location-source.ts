@@ -7,11 +7,13 @@ import type {
   LocationPermission,
   LocationSource,
 } from '@/lib/interfaces/location-source';
+import { MINUTE_MS } from '@/lib/time/durations';
 import { createLocationConfig } from './location-config';
 import { parseQueueRecords } from './parse-record';
 
 const OLDEST_FIRST = 1;
 const POSITION_TIMEOUT_S = 20;
+const MAXIMUM_POSITION_AGE_MS = MINUTE_MS;
 const QUEUE_EVENTS = ['location', 'motionchange', 'providerchange', 'boot', 'terminate'];
 
 export function createLocationSource(t: TFunction): LocationSource {
@@ -118,16 +120,21 @@ async function showPrompt(permission: 'location' | 'motion'): Promise<boolean> {
   }
 }
 
-function requestPosition(): Promise<Coordinate | null> {
-  return BackgroundGeolocation.getCurrentPosition({
-    samples: 1,
-    maximumAge: 0,
-    persist: true,
+/** The library can resolve with the last known location of any age, whatever `maximumAge` is. */
+async function requestPosition(): Promise<Coordinate | null> {
+  const { enabled } = await BackgroundGeolocation.getState();
+  const location = await BackgroundGeolocation.getCurrentPosition({
+    // The first sample is often the system's cached location.
+    samples: 3,
+    maximumAge: MAXIMUM_POSITION_AGE_MS,
+    // While recording is paused, a fix must not reach the history.
+    persist: enabled,
     timeout: POSITION_TIMEOUT_S,
-  }).then(
-    ({ coords }) => ({ lat: coords.latitude, lon: coords.longitude }),
-    () => null,
-  );
+  }).catch(() => null);
+  if (location === null) return null;
+  const ageMs = Date.now() - new Date(location.timestamp).getTime();
+  if (ageMs > MAXIMUM_POSITION_AGE_MS) return null;
+  return { lat: location.coords.latitude, lon: location.coords.longitude };
 }
 
 function toUnsubscribe(subscriptions: Subscription[]): Unsubscribe {
