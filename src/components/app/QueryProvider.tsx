@@ -2,6 +2,7 @@ import { MutationCache, QueryClient, QueryClientProvider } from '@tanstack/react
 import type { ParseKeys } from 'i18next';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useShowToast } from '@/components/ui/Toast';
 
 declare module '@tanstack/react-query' {
@@ -27,7 +28,10 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactEleme
         mutationCache: new MutationCache({
           onError(_error, _input, _context, mutation) {
             const messageKey = mutation.meta?.errorMessageKey;
-            if (messageKey !== null) showToast({ message: t(messageKey ?? 'common.saveFailed') });
+            if (messageKey === null) return;
+            // The keyboard would cover the toast.
+            Keyboard.dismiss();
+            showToast({ message: t(messageKey ?? 'common.saveFailed') });
           },
         }),
       }),

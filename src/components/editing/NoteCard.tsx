@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { TagChip } from '@/components/labels/TagChip';
 import { TagPickerSheet } from '@/components/labels/TagPickerSheet';
 import { Card } from '@/components/ui/Card';
@@ -33,10 +33,7 @@ export function NoteCard({
       <Touchable
         aria-label={[...tags.map(tag => tag.name), t('editing.addTag')].join(', ')}
         className="min-h-11 flex-row flex-wrap items-center gap-1.5 px-3.5 pb-1.5 pt-3.5"
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
       >
         {tags.map(tag => (
           <TagChip key={tag.id} tag={tag} />

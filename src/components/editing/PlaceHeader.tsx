@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -76,10 +76,7 @@ export function PlaceHeader({
         variant="secondary"
         label={t('editing.place.change')}
         aria-label={t('editing.place.changeLabel')}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
       />
       <Sheet
         isTall

@@ -42,7 +42,6 @@ export function Editor({
   const closeSheet = (): void => setSheet(null);
 
   function openSheet(nextSheet: OpenSheet): void {
-    Keyboard.dismiss();
     setFollowsEnd(false);
     setSheet(nextSheet);
   }

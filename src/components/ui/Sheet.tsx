@@ -38,6 +38,11 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (isOpen && shownProps !== props) setShownProps(props);
 
   useEffect(() => {
+    // A sheet avoids the keyboard only for its own fields, so it would open behind any other.
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  useEffect(() => {
     if (isOpen) return undefined;
     const timer = setTimeout(() => setShownProps(null), CLOSE_ANIMATION_MS);
     return () => clearTimeout(timer);
