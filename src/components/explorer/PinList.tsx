@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHubInset } from '@/components/hub/HubSwitcher';
+import { ListCell } from '@/components/ui/ListCell';
 import { Text } from '@/components/ui/Text';
 import { mergeClasses } from '@/components/ui/theme';
 import type { Pin } from '@/lib/explorer/pins';
@@ -25,6 +26,7 @@ export function PinList({ pins, onOpenPin }: PinListProps): ReactElement {
     <FlashList
       data={sortedPins}
       keyExtractor={pin => pin.id}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: hubInset }}
       ListHeaderComponent={

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '@/components/ui/Avatar';
+import { ListCell } from '@/components/ui/ListCell';
 import { ListGroup, SectionTitle } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { mergeClasses, useThemeColors } from '@/components/ui/theme';
@@ -63,6 +64,7 @@ export function SearchResultList({ results, onEndReached }: SearchResultListProp
       key={terms.join(' ')}
       data={visits}
       keyExtractor={visit => visit.id}
+      CellRendererComponent={ListCell}
       renderItem={renderVisit}
       ListHeaderComponent={<MatchingPlaces results={results} />}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: insets.bottom + 16 }}

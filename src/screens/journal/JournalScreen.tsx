@@ -11,6 +11,7 @@ import { NewTravelogueSheet } from '@/components/journal/NewTravelogueSheet';
 import { TravelogueCard } from '@/components/journal/TravelogueCard';
 import { TravelogueOptions } from '@/components/journal/TravelogueOptions';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListCell } from '@/components/ui/ListCell';
 import { QueryState } from '@/components/ui/QueryState';
 import { useTravelogues } from '@/hooks/use-journal';
 import type { Travelogue } from '@/lib/journal/types';
@@ -36,6 +37,7 @@ export function JournalScreen(): ReactElement {
       <FlashList
         data={query.data}
         keyExtractor={travelogue => travelogue.id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => (
           <TravelogueCard
             travelogue={item}
