@@ -22,7 +22,7 @@ export function EmptyJournal({ onCreate }: { onCreate: () => void }): ReactEleme
         <View
           key={seed}
           className="absolute h-[156px] w-full rounded-2xl bg-raised p-1.5"
-          style={[FLOATING_SHADOW, { transform }]}
+          style={{ ...FLOATING_SHADOW, transform }}
         >
           <View className="flex-1 overflow-hidden rounded-[11px]">
             <Artwork seed={seed} />

@@ -66,7 +66,7 @@ function ToastView({
     <View
       role="alert"
       className="absolute inset-x-4 min-h-[52px] flex-row items-center rounded-card bg-foreground pl-4"
-      style={[FLOATING_SHADOW, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={{ ...FLOATING_SHADOW, bottom: insets.bottom + BOTTOM_OFFSET }}
     >
       <Text className="flex-1 py-3 pr-4 text-background">{message}</Text>
       {action && (

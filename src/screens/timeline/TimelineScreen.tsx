@@ -65,7 +65,7 @@ export function TimelineScreen(): ReactElement {
           label={t('timeline.backToToday')}
           haptic="selection"
           className="absolute self-center"
-          style={[FLOATING_SHADOW, { bottom: hubInset }]}
+          style={{ ...FLOATING_SHADOW, bottom: hubInset }}
           onPress={() => selectDay(null)}
         />
       )}
