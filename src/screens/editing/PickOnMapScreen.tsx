@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DiscardSheet } from '@/components/app/DiscardSheet';
 import { NameField } from '@/components/labels/NameField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/components/ui/theme';
 import { useDependencies, useFormatter } from '@/hooks/contexts';
+import { useLeaveScreen } from '@/hooks/use-leave-screen';
 import { useCreatePlaceChoice, usePlaceChoices } from '@/hooks/use-place-choices';
 import { findPlaceUnder } from '@/lib/editing/place-choices';
 import { getBounds } from '@/lib/geo/bounds';
@@ -40,11 +42,14 @@ export function PickOnMapScreen({
   const [name, setName] = useState('');
   const savedPlace =
     center !== null && name.trim() === '' ? findPlaceUnder(places, center) : undefined;
-
-  function confirmPlace(): void {
-    if (center === null || findNameProblem(name, PLACE_NAME_RULE) === 'tooLong') return;
+  const { isLeaving, startLeaving } = useLeaveScreen(() => {
+    if (center === null) return;
     const pickedPlace = savedPlace ?? createChoice({ ...center, name: name.trim() || null });
     navigation.dispatch(StackActions.popTo(returnTo, { pickedPlace }, { merge: true }));
+  });
+
+  function confirmPlace(): void {
+    if (findNameProblem(name, PLACE_NAME_RULE) !== 'tooLong') startLeaving();
   }
 
   return (
@@ -89,6 +94,7 @@ export function PickOnMapScreen({
           onPress={confirmPlace}
         />
       </View>
+      <DiscardSheet hasUnsavedChanges={name.trim() !== '' && !isLeaving} />
     </Screen>
   );
 }

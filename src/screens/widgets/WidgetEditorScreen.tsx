@@ -1,5 +1,5 @@
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DiscardSheet } from '@/components/app/DiscardSheet';
@@ -12,6 +12,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useShowToast } from '@/components/ui/Toast';
 import { LiveFace } from '@/components/widgets/LiveFace';
 import { WidgetPreview } from '@/components/widgets/WidgetPreview';
+import { useLeaveScreen } from '@/hooks/use-leave-screen';
 import { useRemoveWidget, useSaveWidget, useWidgetSeries } from '@/hooks/use-widgets';
 import { createId } from '@/lib/create-id';
 import { TREND_SCALES } from '@/lib/insights/trend-target';
@@ -34,17 +35,11 @@ export function WidgetEditorScreen(): ReactElement {
   const savedConfig = useRoute<RouteProp<RootStackParams, 'WidgetEditor'>>().params.config;
   const [initialConfig] = useState(() => savedConfig ?? createDefaultConfig());
   const [config, setConfig] = useState(initialConfig);
-  const [isFinished, setIsFinished] = useState(false);
+  const { isLeaving, startLeaving } = useLeaveScreen(() => navigation.goBack());
   const save = useSaveWidget();
   const hasTarget = Boolean(useWidgetSeries(config).data?.label);
   const hasChanges =
     config.targetId !== initialConfig.targetId || config.range !== initialConfig.range;
-
-  // Leaving waits for the render in which the discard prompt has been switched off.
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
-  const finish = (): void => setIsFinished(true);
 
   return (
     <Screen
@@ -54,7 +49,7 @@ export function WidgetEditorScreen(): ReactElement {
           label={t('common.save')}
           haptic="success"
           disabled={!hasTarget || save.isPending}
-          onPress={() => save.mutate(config, { onSuccess: finish })}
+          onPress={() => save.mutate(config, { onSuccess: startLeaving })}
         />
       }
     >
@@ -75,8 +70,8 @@ export function WidgetEditorScreen(): ReactElement {
         value={config.range}
         onChange={range => setConfig({ ...config, range })}
       />
-      {savedConfig && <RemoveButton config={savedConfig} onRemoved={finish} />}
-      <DiscardSheet hasUnsavedChanges={hasChanges && !isFinished} />
+      {savedConfig && <RemoveButton config={savedConfig} onRemoved={startLeaving} />}
+      <DiscardSheet hasUnsavedChanges={hasChanges && !isLeaving} />
     </Screen>
   );
 }
