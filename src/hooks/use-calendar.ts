@@ -5,6 +5,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { ParseKeys } from 'i18next';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -92,10 +93,13 @@ export function useChangeCalendar(): UseMutationResult<void, Error, string> {
   return useMutation({ mutationFn: (calendarId: string) => calendar.changeCalendar(calendarId) });
 }
 
-export function useRemoveCalendarEvents(): UseMutationResult<void, Error, void> {
+/** `errorMessageKey` is the toast for a failure, or null when the screen shows it. */
+export function useRemoveCalendarEvents(
+  errorMessageKey: ParseKeys | null,
+): UseMutationResult<void, Error, void> {
   const { calendar } = useServices();
   return useMutation({
     mutationFn: () => calendar.removeAllEvents(),
-    meta: { errorMessageKey: 'calendar.turnOff.removeFailed' },
+    meta: { errorMessageKey },
   });
 }

@@ -6,7 +6,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { countEventRecords } from '@/db/repositories/calendar';
 import { ZIP_MIME_TYPE } from '@/lib/storage/bundle-format';
 import type { DataContents } from '@/lib/storage/contents';
 import { splitPath } from '@/lib/storage/paths';
@@ -62,10 +61,6 @@ export function useStoredContents(): UseQueryResult<DataContents> {
   return useDatabaseQuery(['storedContents'], describeStoredData);
 }
 
-export function useCalendarEventCount(): UseQueryResult<number> {
-  return useDatabaseQuery(['calendarEventCount'], countEventRecords);
-}
-
 /** Creates the bundle and opens the share sheet. `progress` goes from 0 to 1. */
 export function useExport(): { exporting: UseMutationResult<void, Error, void>; progress: number } {
   const { storage } = useServices();
@@ -79,14 +74,6 @@ export function useExport(): { exporting: UseMutationResult<void, Error, void>; 
     meta: { errorMessageKey: null },
   });
   return { exporting, progress };
-}
-
-export function useRemoveCalendarEvents(): UseMutationResult<void, Error, void> {
-  const { calendar } = useServices();
-  return useMutation({
-    mutationFn: () => calendar.removeAllEvents(),
-    meta: { errorMessageKey: null },
-  });
 }
 
 /** On success the app shows onboarding, because its flag is one of the deleted preferences. */

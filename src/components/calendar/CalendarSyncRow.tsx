@@ -25,7 +25,7 @@ export function CalendarSyncRow({ description }: { description?: string }): Reac
   const { eventCount, pendingCount } = useCalendarProgress();
   const prepareSync = usePrepareCalendarSync();
   const turnOffSync = useTurnOffCalendarSync();
-  const removeEvents = useRemoveCalendarEvents();
+  const removeEvents = useRemoveCalendarEvents('calendar.turnOff.removeFailed');
   const [openSheet, setOpenSheet] = useState<'denied' | 'setup' | 'turnOff' | null>(null);
 
   const closeSheet = (): void => setOpenSheet(null);

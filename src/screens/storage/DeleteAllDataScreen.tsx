@@ -14,12 +14,8 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { IconTile, ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Toggle } from '@/components/ui/Toggle';
-import {
-  useCalendarEventCount,
-  useDeleteAllData,
-  useRemoveCalendarEvents,
-  useStoredContents,
-} from '@/hooks/use-storage';
+import { useCalendarProgress, useRemoveCalendarEvents } from '@/hooks/use-calendar';
+import { useDeleteAllData, useStoredContents } from '@/hooks/use-storage';
 import { PALETTE } from '@/lib/theme/colors';
 
 export function DeleteAllDataScreen(): ReactElement {
@@ -27,8 +23,8 @@ export function DeleteAllDataScreen(): ReactElement {
   const navigation = useNavigation();
   // Deleting must stay possible when these two cannot be read, so neither has an error state.
   const contents = useStoredContents().data;
-  const eventCount = useCalendarEventCount().data ?? 0;
-  const removeEvents = useRemoveCalendarEvents();
+  const { eventCount } = useCalendarProgress();
+  const removeEvents = useRemoveCalendarEvents(null);
   const deleteAll = useDeleteAllData();
   const [shouldRemoveEvents, setShouldRemoveEvents] = useState(true);
   const [isConfirming, setIsConfirming] = useState(false);
