@@ -9,8 +9,9 @@ import { useFormatter } from '@/hooks/contexts';
 import { type AppliedEdit, useMergeVisits } from '@/hooks/use-editing';
 import type { VisitDetail } from '@/lib/editing/types';
 import { MAXIMUM_NOTE_LENGTH } from '@/lib/labels/limits';
+import { getStartDay } from '@/lib/timeline/start-day';
 import { FieldError } from './FieldError';
-import { formatSpanEnds, getStartDay } from './format-span';
+import { formatSpanEnds } from './format-span';
 
 interface MergeSheetProps {
   isOpen: boolean;

@@ -11,8 +11,9 @@ import { useNow } from '@/hooks/use-now';
 import type { VisitDetail } from '@/lib/editing/types';
 import { validateSplit } from '@/lib/editing/validation';
 import { floorToMinute } from '@/lib/editing/visit-times';
+import { getStartDay } from '@/lib/timeline/start-day';
 import { DateTimeRow, type PickerMode } from './DateTimeRow';
-import { formatSpanEnds, getStartDay } from './format-span';
+import { formatSpanEnds } from './format-span';
 
 interface SplitFormProps {
   detail: VisitDetail;

@@ -14,7 +14,8 @@ import { useSetTripTransport } from '@/hooks/use-editing';
 import { useLeaveScreen } from '@/hooks/use-leave-screen';
 import type { TripDetail } from '@/lib/editing/types';
 import { HOUR_MS } from '@/lib/time/durations';
-import { formatSpanEnds, getStartDay } from './format-span';
+import { getStartDay } from '@/lib/timeline/start-day';
+import { formatSpanEnds } from './format-span';
 import { MapHeaderScreen } from './MapHeaderScreen';
 import { TransportOptions } from './TransportOptions';
 

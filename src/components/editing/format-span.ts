@@ -3,10 +3,6 @@ import type { Formatter } from '@/lib/format/formatter';
 import { type DayKey, toDayKey, toWallTime } from '@/lib/time/days';
 import type { Span } from '@/lib/timeline/types';
 
-export function getStartDay(span: Pick<Span, 'start' | 'startOffsetMin'>): DayKey {
-  return toDayKey(toWallTime(span.start, span.startOffsetMin));
-}
-
 /** The clock times at both ends of `span`, each with its date unless that is `day`. */
 export function formatSpanEnds(
   span: Span,

@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MonthPicker } from '@/components/days/MonthPicker';
+import { useRangeSelection } from '@/components/days/use-range-selection';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/hooks/contexts';
@@ -20,22 +21,15 @@ export function RangePicker(props: RangePickerProps): ReactElement {
   const { initialRange, today, onSelect } = props;
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const [range, setRange] = useState({
+  const { range, step, selectDay } = useRangeSelection({
     firstDay: initialRange.firstDay,
     lastDay: initialRange.lastDay < today ? initialRange.lastDay : today,
   });
-  const [isComplete, setIsComplete] = useState(true);
   const presets = [
     { label: t('insights.range.last30Days'), firstDay: addDays(today, -29) },
     { label: t('insights.range.last90Days'), firstDay: addDays(today, -89) },
     { label: t('insights.range.allTime'), firstDay: props.firstRecordedDay },
   ];
-
-  function selectDay(day: DayKey): void {
-    if (isComplete) setRange({ firstDay: day, lastDay: day });
-    else setRange(day < range.firstDay ? { ...range, firstDay: day } : { ...range, lastDay: day });
-    setIsComplete(!isComplete);
-  }
 
   return (
     <>
@@ -57,7 +51,7 @@ export function RangePicker(props: RangePickerProps): ReactElement {
         onSelect={selectDay}
       />
       <Text aria-live="polite" variant="secondary" tone="muted" className="text-center">
-        {t(isComplete ? 'insights.range.chooseFirst' : 'insights.range.chooseLast')}
+        {t(step === 'chooseFirst' ? 'insights.range.chooseFirst' : 'insights.range.chooseLast')}
       </Text>
       <Button
         size="large"

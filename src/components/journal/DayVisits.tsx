@@ -9,9 +9,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/components/ui/theme';
 import { useFormatter } from '@/hooks/contexts';
-import { getStartDay } from '@/lib/journal/day-range';
 import { describeVisitBlock, getVisitName } from '@/lib/journal/describe-visit-block';
 import type { DayKey } from '@/lib/time/days';
+import { getStartDay } from '@/lib/timeline/start-day';
 import type { TimelineVisit } from '@/lib/timeline/types';
 
 interface DayVisitsProps {

@@ -7,9 +7,9 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { WeatherBadge } from '@/components/weather/WeatherBadge';
 import { useFormatter } from '@/hooks/contexts';
-import { getStartDay } from '@/lib/journal/day-range';
 import { describeVisitBlock, getVisitName } from '@/lib/journal/describe-visit-block';
 import { PALETTE } from '@/lib/theme/colors';
+import { getStartDay } from '@/lib/timeline/start-day';
 import type { TimelineVisit } from '@/lib/timeline/types';
 
 const AVATAR_SIZE = 40;

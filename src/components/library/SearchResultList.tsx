@@ -14,7 +14,7 @@ import { useFormatter } from '@/hooks/contexts';
 import { useOpenDay } from '@/hooks/use-open-day';
 import type { SearchResults } from '@/hooks/use-search';
 import { containsEveryTerm } from '@/lib/text/search-terms';
-import { toDayKey, toWallTime } from '@/lib/time/days';
+import { getStartDay } from '@/lib/timeline/start-day';
 import type { TimelineVisit } from '@/lib/timeline/types';
 import { SearchResultRow } from './SearchResultRow';
 import { useSpanDescription } from './use-span-description';
@@ -78,7 +78,7 @@ export function SearchResultList({ results, onEndReached }: SearchResultListProp
 
 /** The local month of the visit's start, as `YYYY-MM`. */
 function getMonth(visit: TimelineVisit | undefined): string | undefined {
-  return visit && toDayKey(toWallTime(visit.start, visit.startOffsetMin)).slice(0, 7);
+  return visit && getStartDay(visit).slice(0, 7);
 }
 
 function MatchingPlaces({ results }: { results: SearchResults }): ReactElement | null {
