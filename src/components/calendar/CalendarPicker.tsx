@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { FieldError } from '@/components/ui/FieldError';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { IconTile, ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -86,9 +87,7 @@ function NewCalendarOption({
         />
       </ListGroup>
       {createCalendar.isError && (
-        <Text role="alert" variant="secondary" tone="destructive" className="px-1">
-          {t('calendar.picker.createFailed')}
-        </Text>
+        <FieldError message={t('calendar.picker.createFailed')} className="px-1" />
       )}
     </>
   );

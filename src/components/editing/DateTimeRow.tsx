@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { mergeClasses, useThemeColors } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,7 +11,6 @@ import { floorToMinute, resolveWallTime } from '@/lib/editing/visit-times';
 import type { DateTimePickerProps } from '@/lib/interfaces/editing';
 import { toDayKey, toWallTime } from '@/lib/time/days';
 import { getUtcOffsetMin } from '@/lib/time/time-zone';
-import { FieldError } from './FieldError';
 
 export type PickerMode = DateTimePickerProps['mode'];
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
+import { FieldError } from '@/components/ui/FieldError';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -10,7 +11,6 @@ import { type AppliedEdit, useMergeVisits } from '@/hooks/use-editing';
 import type { VisitDetail } from '@/lib/editing/types';
 import { MAXIMUM_NOTE_LENGTH } from '@/lib/labels/limits';
 import { getStartDay } from '@/lib/timeline/start-day';
-import { FieldError } from './FieldError';
 import { formatSpanEnds } from './format-span';
 
 interface MergeSheetProps {

@@ -6,6 +6,7 @@ import { TagChip } from '@/components/labels/TagChip';
 import { TagPickerSheet } from '@/components/labels/TagPickerSheet';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,7 +14,6 @@ import { useTags } from '@/hooks/use-labels';
 import type { VisitDraftState } from '@/hooks/use-visit-draft';
 import { getNoteLength } from '@/lib/editing/validation';
 import { MAXIMUM_NOTE_LENGTH } from '@/lib/labels/limits';
-import { FieldError } from './FieldError';
 
 /** The remaining length is shown from this many characters before the limit. */
 const COUNTER_THRESHOLD = 500;

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { StorySharing } from '@/hooks/use-story';
 
@@ -33,7 +34,13 @@ export function ShareBar({
       className="gap-2.5 border-t border-border px-4 pt-2.5"
       style={{ paddingBottom: Math.max(insets.bottom, 14) }}
     >
-      {progress?.format === 'pdf' && <ProgressLine fraction={progress.fraction} />}
+      {progress?.format === 'pdf' && (
+        <ProgressBar
+          fraction={progress.fraction}
+          label={t('journal.preview.preparing.pdf')}
+          className="absolute inset-x-0 -top-px h-[3px] rounded-none bg-accent"
+        />
+      )}
       {sharing.hasFailed ? (
         <Banner
           icon={TriangleAlert}
@@ -66,25 +73,6 @@ export function ShareBar({
           onPress={() => sharing.shareStory({ format: 'pdf' })}
         />
       </View>
-    </View>
-  );
-}
-
-/** Runs along the top edge of the bar. */
-function ProgressLine({ fraction }: { fraction: number }): ReactElement {
-  const { t } = useTranslation();
-  const percent = Math.round(fraction * 100);
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('journal.preview.preparing.pdf')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      className="absolute inset-x-0 -top-px h-[3px] bg-accent"
-    >
-      <View className="h-full bg-primary" style={{ width: `${percent}%` }} />
     </View>
   );
 }

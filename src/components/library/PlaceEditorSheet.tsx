@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EditorSheet, type EditorState } from '@/components/labels/EditorSheet';
 import { NameField } from '@/components/labels/NameField';
+import { PlaceMap } from '@/components/route-map/PlaceMap';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -15,7 +17,9 @@ import { type PlaceChanges, type PlaceDetail, useUpdatePlace } from '@/hooks/use
 import { findNameProblem, PLACE_NAME_RULE } from '@/lib/labels/names';
 import { findLargerRadius, findSmallerRadius } from '@/lib/labels/place-radius';
 import { formatRadius } from './format-figures';
-import { PlaceMap } from './PlaceMap';
+
+const MAP_INSETS = { top: 12, right: 12, bottom: 12, left: 12 };
+const MINIMUM_MAP_SPAN_M = 300;
 
 interface PlaceEditorSheetProps {
   isOpen: boolean;
@@ -67,7 +71,14 @@ function PlaceForm({ draft, changeDraft, detail, onSaved }: PlaceFormProps): Rea
         autoCapitalize="words"
         onChangeText={name => changeDraft({ name })}
       />
-      <PlaceMap place={place} activity={activity} radiusM={radiusM} />
+      <Card className="h-44">
+        <PlaceMap
+          place={{ ...place, radiusM }}
+          activity={activity}
+          insets={MAP_INSETS}
+          minimumSpanM={MINIMUM_MAP_SPAN_M}
+        />
+      </Card>
       <ListGroup footer={t('library.place.radiusHint')}>
         <ListRow
           title={t('library.place.radius')}

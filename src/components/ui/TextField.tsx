@@ -2,6 +2,7 @@ import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-she
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 import { mergeClasses, useThemeColors } from './theme';
 
@@ -63,11 +64,7 @@ export function TextField({
           }}
         />
       </View>
-      {error ? (
-        <Text role="alert" variant="secondary" tone="destructive" className="px-1">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <FieldError message={error} className="px-1" /> : null}
     </View>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { PlacePin } from '@/components/route-map/PlacePin';
-import { RouteSketch } from '@/components/route-map/RouteSketch';
 import { useDependencies, useFormatter } from '@/hooks/contexts';
-import type { PlaceChoice } from '@/lib/editing/types';
 import { getBounds } from '@/lib/geo/bounds';
 import type { MapViewProps } from '@/lib/interfaces/map-view';
-import type { ActivityLabel } from '@/lib/timeline/types';
+import type { ActivityLabel, PlaceLabel } from '@/lib/timeline/types';
+import { PlacePin } from './PlacePin';
+import { RouteSketch } from './RouteSketch';
 
 /** The map spans this many radii of the place. */
 const SPAN_IN_RADII = 2.2;
@@ -13,14 +12,16 @@ const FILL_ALPHA = '2E';
 const STROKE_ALPHA = '80';
 
 interface PlaceMapProps extends Pick<MapViewProps, 'insets' | 'attributionInset'> {
-  place: PlaceChoice;
+  place: Pick<PlaceLabel, 'name' | 'lat' | 'lon'> & { radiusM: number };
   activity: ActivityLabel;
+  minimumSpanM?: number;
 }
 
 /** A place's pin and radius in the colour of an activity. It fills its parent. */
 export function PlaceMap({
   place,
   activity: { symbol, color },
+  minimumSpanM = 0,
   ...layout
 }: PlaceMapProps): ReactElement {
   const formatter = useFormatter();
@@ -30,7 +31,7 @@ export function PlaceMap({
     <MapView
       {...layout}
       isInteractive={false}
-      bounds={getBounds([place], place.radiusM * SPAN_IN_RADII)}
+      bounds={getBounds([place], Math.max(minimumSpanM, place.radiusM * SPAN_IN_RADII))}
       circles={[
         {
           id,
