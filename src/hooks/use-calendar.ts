@@ -46,7 +46,7 @@ export function useCalendarProgress(): { eventCount: number; pendingCount: numbe
   return data ?? { eventCount: 0, pendingCount: 0 };
 }
 
-export interface SyncPreparation {
+interface SyncPreparation {
   isPermitted: boolean;
   /** The closed visits that have no event. */
   pastVisitCount: number;

@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
-export interface DiscardPrompt {
+interface DiscardPrompt {
   isOpen: boolean;
   discard: () => void;
   keepEditing: () => void;

@@ -8,13 +8,13 @@ import { importHistory } from '@/services/history-import/import-history';
 import { isZipFile } from '@/services/history-import/read-file';
 import { useDependencies, useServices } from './contexts';
 
-export type ImportState =
+type ImportState =
   | { status: 'idle' | 'cancelled' }
   | { status: 'running'; fileName: string; progress: ImportProgress }
   | { status: 'finished'; summary: ImportSummary }
   | { status: 'failed'; fileName: string; failure: ImportFailure };
 
-export interface HistoryImport {
+interface HistoryImport {
   state: ImportState;
   /** True while the picker is open or is copying the file. */
   isPicking: boolean;

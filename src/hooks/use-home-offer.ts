@@ -6,7 +6,7 @@ import { useNow } from './use-now';
 
 const ANSWERED_KEY = 'hasAnsweredHomeOffer';
 
-export interface HomeOffer extends HomeCandidate {
+interface HomeOffer extends HomeCandidate {
   answerOffer: (isHome: boolean) => void;
 }
 

@@ -2,7 +2,7 @@ import { getDetectorProgress } from '@/db/repositories/detector-state';
 import { useDatabaseQuery } from './use-database';
 import { useNow } from './use-now';
 
-export interface LastPosition {
+interface LastPosition {
   ageMs: number;
   /** True while the user stays at one place, where the source reports nothing. */
   isStationary: boolean;

@@ -4,7 +4,7 @@ import { addDays, type DayKey, getWallMidnight, toDayKey } from '@/lib/time/days
 import { getWallRange } from '@/lib/timeline/spans';
 import type { ClosedSpan, TimelineVisit } from '@/lib/timeline/types';
 
-export interface VisitDescription {
+interface VisitDescription {
   startTime: string;
   endTime: string;
   /** True when the visit is open and `day` is the day that it has reached. */

@@ -15,7 +15,7 @@ const VARIANTS = {
   warning: { background: 'bg-warning-foreground', color: 'warning' },
 } as const;
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: LucideIcon;
   variant?: keyof typeof VARIANTS;
