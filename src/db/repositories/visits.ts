@@ -36,6 +36,10 @@ export function findOpenVisit(database: Queryable): Promise<Visit | undefined> {
     .get();
 }
 
+export function findEarliestVisit(database: Queryable): Promise<Visit | undefined> {
+  return database.select().from(visits).where(isLiveVisit).orderBy(visits.start).limit(1).get();
+}
+
 export function findLatestVisit(database: Queryable): Promise<Visit | undefined> {
   return database
     .select()

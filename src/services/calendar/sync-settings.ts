@@ -6,7 +6,7 @@ import {
   rebuildChanges,
 } from '@/db/repositories/calendar';
 import { updateSettings } from '@/db/repositories/settings';
-import { findOpenVisit } from '@/db/repositories/visits';
+import { findEarliestVisit, findOpenVisit } from '@/db/repositories/visits';
 import type { Settings } from '@/db/schema';
 
 export type CalendarNotice = NonNullable<Settings['calendarNotice']>;
@@ -21,9 +21,12 @@ export async function enableSync(
   { calendarId, includesPastVisits }: SyncOptions,
   now: number,
 ): Promise<void> {
+  // `includesPastVisits` covers the stored history, not older years that an import adds later.
   // The open visit counts as new, even if its departure turns out to precede `now`.
-  const newVisitsStart = (await findOpenVisit(transaction))?.start ?? now;
-  await openSyncPeriod(transaction, includesPastVisits ? 0 : newVisitsStart);
+  const firstVisit = includesPastVisits
+    ? await findEarliestVisit(transaction)
+    : await findOpenVisit(transaction);
+  await openSyncPeriod(transaction, firstVisit?.start ?? now);
   await updateSettings(transaction, { calendarSync: true, calendarNotice: null });
   await setTargetCalendar(transaction, calendarId);
 }

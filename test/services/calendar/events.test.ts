@@ -180,6 +180,17 @@ describe('past visits', () => {
     expect(await syncAndListEvents()).toEqual(['📍 Café 06:00-07:00']);
   });
 
+  it('exclude older history that is imported later, also once its place is named', async () => {
+    const { turnOn, recordVisit, updateRow, syncAndListEvents } = await createTestCalendar();
+    await recordVisit({ start: '06:00', end: '07:00' });
+    await turnOn({ includesPastVisits: true });
+    const importedVisit = await recordVisit({ name: null, start: '01:00', end: '02:00' });
+
+    await updateRow(places, importedVisit.placeId, { name: 'Library' });
+
+    expect(await syncAndListEvents()).toEqual(['📍 Café 06:00-07:00']);
+  });
+
   it('get no event otherwise, even after an edit', async () => {
     const { turnOn, recordVisit, updateRow, syncAndListEvents } = await createTestCalendar();
     const visit = await recordVisit({ start: '06:00', end: '07:00' });
