@@ -28,7 +28,7 @@ export async function planHistory(
   const storedLiveVisits = await database.select({ id: visits.id }).from(visits).where(isLiveVisit);
   const liveIds = new Set(storedLiveVisits.map(visit => visit.id));
 
-  const incoming = records.visits.map(visit => closeOpenVisit(visit, exportedAt));
+  const incoming = records.visits.map(visit => closeOpenVisit(visit, records.visits, exportedAt));
   const live = incoming.filter(visit => !visit.deleted);
   const past = live.filter(visit => visit.end <= now || liveIds.has(visit.id));
   const fitted = await fitHistory(database, {
@@ -59,10 +59,20 @@ export async function planHistory(
   };
 }
 
-/** The export is the last evidence of the visit that was open then. */
-function closeOpenVisit(visit: VisitRecord, exportedAt: number): ClosedVisit {
+/**
+ * The export is the last evidence of the visit that was open then. A visit that was deleted while
+ * open ends at the next one, because its tombstone blocks later imports for its whole duration.
+ */
+function closeOpenVisit(
+  visit: VisitRecord,
+  allVisits: VisitRecord[],
+  exportedAt: number,
+): ClosedVisit {
   if (visit.end !== null) return { ...visit, end: visit.end };
-  const end = Math.max(exportedAt, visit.start + SECOND_MS);
+  const latestEnd = allVisits
+    .filter(other => other.start > visit.start)
+    .reduce((earliest, other) => Math.min(earliest, other.start), exportedAt);
+  const end = Math.max(latestEnd, visit.start + SECOND_MS);
   return { ...visit, end, endOffsetMin: visit.startOffsetMin, isEndEstimated: true };
 }
 

@@ -101,6 +101,16 @@ it('ends the open visit at the time of the export', async () => {
   expect(visit).toMatchObject({ end: parseTime('20:00'), isEndEstimated: true });
 });
 
+it('ends a visit that was deleted while open at the start of the next visit', async () => {
+  const place = await addPlace(source.database);
+  const { id } = await addVisit(source.database, place, { start: '05:00', deleted: true });
+
+  await importZip(target, await exportZip(source));
+
+  const [tombstone] = await target.database.select().from(visits).where(eq(visits.id, id));
+  expect(tombstone.end).toBe(parseTime('07:00'));
+});
+
 it('skips a visit that ends in the future', async () => {
   target.phone.clock.setTime(parseTime('10:00'));
 
