@@ -1,4 +1,4 @@
-import { and, eq, inArray, max, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, max, notInArray, type SQL } from 'drizzle-orm';
 import { createId } from '@/lib/create-id';
 import type { Queryable } from '../database';
 import { travelogueBlocks, visits } from '../schema';
@@ -70,6 +70,28 @@ export async function updateBlock(
   changes: Partial<BlockRow>,
 ): Promise<void> {
   await database.update(travelogueBlocks).set(changes).where(eq(travelogueBlocks.id, blockId));
+}
+
+/**
+ * Points the blocks of `fromVisitId` at `toVisitId`, except in a travelogue that already has that
+ * visit. Returns the changed rows as they were before.
+ */
+export async function reassignVisitBlocks(
+  database: Queryable,
+  fromVisitId: string,
+  toVisitId: string,
+): Promise<BlockRow[]> {
+  const { travelogueId, visitId } = travelogueBlocks;
+  const excludedIds = database
+    .select({ travelogueId })
+    .from(travelogueBlocks)
+    .where(eq(visitId, toVisitId));
+  const rows = await database
+    .select()
+    .from(travelogueBlocks)
+    .where(and(eq(visitId, fromVisitId), notInArray(travelogueId, excludedIds)));
+  for (const row of rows) await updateBlock(database, row.id, { visitId: toVisitId });
+  return rows;
 }
 
 export async function deleteBlock(database: Queryable, blockId: string): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Queryable } from '@/db/database';
+import { reassignVisitBlocks } from '@/db/repositories/travelogue-blocks';
 import { findOpenVisit } from '@/db/repositories/visits';
 import { getNoteLength, validateSplit } from '@/lib/editing/validation';
 import { MAXIMUM_NOTE_LENGTH } from '@/lib/labels/limits';
@@ -45,7 +46,9 @@ export async function mergeVisits(
   if (getNoteLength(merged.note) > MAXIMUM_NOTE_LENGTH) return { status: 'notesTooLong' };
   const otherVisits = records.visits.filter(({ id }) => id !== visitId && id !== neighborId);
   const planned = planInsertion({ visits: otherVisits, trips: records.trips }, merged);
-  return { status: 'merged', edit: await applyEdit(transaction, records, planned) };
+  const edit = await applyEdit(transaction, records, planned);
+  const reassignedBlocks = await reassignVisitBlocks(transaction, neighborId, visitId);
+  return { status: 'merged', edit: { ...edit, reassignedBlocks } };
 }
 
 /**

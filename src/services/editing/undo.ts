@@ -1,4 +1,5 @@
 import type { Queryable } from '@/db/database';
+import { type BlockRow, updateBlock } from '@/db/repositories/travelogue-blocks';
 import type { TimeRange } from '@/lib/time/days';
 import { overlapsRange } from '@/lib/time/range-index';
 import { loadRecords, type Records, toRange } from './records';
@@ -11,6 +12,8 @@ export interface AppliedEdit {
   range: TimeRange;
   /** The stored state of `range` right after the edit. */
   fingerprint: string;
+  /** The travelogue blocks that the edit pointed at another visit, as they were before. */
+  reassignedBlocks?: BlockRow[];
 }
 
 export async function applyEdit(
@@ -27,6 +30,8 @@ export async function applyEdit(
 export async function undoEdit(transaction: Queryable, edit: AppliedEdit): Promise<boolean> {
   if ((await loadFingerprint(transaction, edit.range)) !== edit.fingerprint) return false;
   await writeRecords(transaction, edit.after, edit.before);
+  for (const { id, visitId } of edit.reassignedBlocks ?? [])
+    await updateBlock(transaction, id, { visitId });
   return true;
 }
 

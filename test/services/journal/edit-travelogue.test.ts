@@ -1,5 +1,7 @@
 import { deleteBlock, moveBlock } from '@/db/repositories/travelogue-blocks';
 import { listTravelogueSummaries } from '@/db/repositories/travelogues';
+import { mergeVisits } from '@/services/editing/restructure-visits';
+import { undoEdit } from '@/services/editing/undo';
 import { addVisitBlocks, restoreBlock, saveTextEdits } from '@/services/journal/edit-travelogue';
 import { loadTravelogue, loadVisitsInRange } from '@/services/journal/load-travelogue';
 import { addPlace, addVisit } from '../../support/history';
@@ -80,4 +82,42 @@ it('counts each place once in the list, without deleted visits', async () => {
   });
 
   expect(await listTravelogueSummaries(database)).toMatchObject([{ placeCount: 1 }]);
+});
+
+describe('the block of a visit that is merged into its neighbour', () => {
+  let kept, absorbed;
+  beforeEach(async () => {
+    const place = await addPlace(database);
+    kept = await addVisit(database, place, { start: '01:00', end: '02:00' });
+    absorbed = await addVisit(database, place, { start: '03:00', end: '04:00' });
+  });
+
+  const addTravelogueWithVisits = visits =>
+    addTravelogue(database, { blocks: visits.map(({ id }) => ({ type: 'visit', visitId: id })) });
+  const loadVisitIds = async id => (await loadBlocks(id)).map(block => block.visit?.id ?? null);
+
+  it('shows the merged visit', async () => {
+    const id = await addTravelogueWithVisits([absorbed]);
+
+    await mergeVisits(database, kept.id, absorbed.id);
+
+    expect(await loadVisitIds(id)).toEqual([kept.id]);
+  });
+
+  it('does not repeat a visit that the travelogue already has', async () => {
+    const id = await addTravelogueWithVisits([kept, absorbed]);
+
+    await mergeVisits(database, kept.id, absorbed.id);
+
+    expect(await loadVisitIds(id)).toEqual([kept.id, null]);
+  });
+
+  it('shows its own visit again after Undo', async () => {
+    const id = await addTravelogueWithVisits([absorbed]);
+    const { edit } = await mergeVisits(database, kept.id, absorbed.id);
+
+    await undoEdit(database, edit);
+
+    expect(await loadVisitIds(id)).toEqual([absorbed.id]);
+  });
 });
