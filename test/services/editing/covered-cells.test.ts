@@ -1,5 +1,7 @@
 import { refreshCells } from '@/db/repositories/covered-cells';
+import { getCoverage } from '@/db/repositories/explorer';
 import { coveredCells, visits } from '@/db/schema';
+import { getExplorerScore } from '@/lib/explorer/score';
 import { TRANSPORT_TAGS } from '@/lib/labels/starter-labels';
 import { deleteVisit } from '@/services/editing/restructure-visits';
 import { setTripTransport } from '@/services/editing/set-transport';
@@ -29,6 +31,18 @@ it('uncovers the cell of its only visit when that is deleted', async () => {
   await runEdit(database, deleteVisit, second.id);
 
   expect(Object.keys(await readCells(database))).toEqual([home.cellId]);
+});
+
+it('lowers the Explorer Score when the only visit to a country is deleted', async () => {
+  const { database } = await createDistantVisits();
+  const expectedScore = getExplorerScore(await getCoverage(database));
+  const paris = await addPlace(database, { lat: 48.86, lon: 2.35 });
+  const visit = await addVisit(database, paris, { start: '14:00', end: '15:00' });
+  expect(await getCoverage(database)).toEqual({ cellCount: 3, countryCount: 2 });
+
+  await runEdit(database, deleteVisit, visit.id);
+
+  expect(getExplorerScore(await getCoverage(database))).toBe(expectedScore);
 });
 
 it('covers the cell again on undo', async () => {
