@@ -54,12 +54,3 @@ export async function updateTravelogue(
 export async function deleteTravelogue(database: Queryable, id: string): Promise<void> {
   await database.delete(travelogues).where(eq(travelogues.id, id));
 }
-
-/** The file names of all covers and photo blocks. */
-export async function listUsedPhotoUris(database: Queryable): Promise<Set<string | null>> {
-  const covers = await database.select({ uri: travelogues.coverUri }).from(travelogues);
-  const photos = await database
-    .selectDistinct({ uri: travelogueBlocks.photoUri })
-    .from(travelogueBlocks);
-  return new Set([...covers, ...photos].map(({ uri }) => uri));
-}

@@ -1,4 +1,4 @@
-export const ARTWORK_SIZE = { width: 360, height: 240 };
+const ARTWORK_SIZE = { width: 360, height: 240 };
 
 /** The top of the sky, the horizon, then four layers of land from far to near. */
 const PALETTES = [

@@ -38,7 +38,7 @@ const manifestSchema = headerSchema.extend({
 
 export type Manifest = z.infer<typeof manifestSchema>;
 
-export function getPagePath(kind: RecordKind, pageIndex: number): string {
+function getPagePath(kind: RecordKind, pageIndex: number): string {
   return `records/${kind}-${String(pageIndex + 1).padStart(4, '0')}.json`;
 }
 

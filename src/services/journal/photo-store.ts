@@ -1,5 +1,5 @@
 import type { Database, Queryable } from '@/db/database';
-import { listUsedPhotoUris } from '@/db/repositories/travelogues';
+import { listPhotoNames } from '@/db/repositories/records';
 import { createId } from '@/lib/create-id';
 import type { Dependencies } from '@/lib/interfaces/dependencies';
 import type { PickedPhoto } from '@/lib/interfaces/journal';
@@ -43,7 +43,7 @@ export function createPhotoStore(
   let cancelCleanUp: (() => void) | undefined;
 
   async function deleteUnusedPhotos(transaction: Queryable): Promise<void> {
-    const usedNames = await listUsedPhotoUris(transaction);
+    const usedNames = new Set(await listPhotoNames(transaction));
     for (const name of await fileSystem.listNames(getPhotoDirectory(fileSystem))) {
       if (!usedNames.has(name)) await fileSystem.remove(getPhotoPath(fileSystem, name));
     }
