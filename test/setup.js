@@ -21,3 +21,10 @@ jest.mock('zustand', () => {
 beforeEach(() => mockStores.forEach(store => store.setState(store.getInitialState(), true)));
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
+// A sheet looks up the native handle of its scroll view, which the test renderer does not have.
+const warn = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith("Couldn't find the scrollable node handle id"))
+    warn(message, ...details);
+};

@@ -5,7 +5,6 @@ import type {
   ExistingEvent,
 } from '@/lib/interfaces/calendar';
 import { PALETTE } from '@/lib/theme/colors';
-import type { FakeContext } from './context';
 
 export interface FakeCalendarSink extends CalendarSink {
   isPermitted: boolean;
@@ -21,7 +20,7 @@ export interface CalendarFakes {
   calendarSink: FakeCalendarSink;
 }
 
-export function createCalendarFakes(_context: FakeContext): CalendarFakes {
+export function createCalendarFakes(): CalendarFakes {
   return { calendarSink: createFakeCalendarSink() };
 }
 

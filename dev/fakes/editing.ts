@@ -1,11 +1,10 @@
 import { createElement } from 'react';
 import type { EditingDependencies } from '@/lib/interfaces/editing';
-import type { FakeContext } from './context';
 
 export type EditingFakes = EditingDependencies;
 
 /** The picker draws nothing; a test fires its `change` event with a wall time. */
-export function createEditingFakes(_context: FakeContext): EditingFakes {
+export function createEditingFakes(): EditingFakes {
   return {
     DateTimePicker: props =>
       createElement('DateTimePicker', { ...props, testID: 'date-time-picker' }),

@@ -7,7 +7,6 @@ import {
   type SleepSample,
 } from '@/lib/interfaces/health';
 import { getDayInZone } from '@/lib/time/days';
-import type { FakeContext } from './context';
 
 export interface FakeHealthSource extends HealthSource {
   isInstalled: boolean;
@@ -25,7 +24,7 @@ export interface HealthFakes {
   healthSource: FakeHealthSource;
 }
 
-export function createHealthFakes(_context: FakeContext): HealthFakes {
+export function createHealthFakes(): HealthFakes {
   function assertReadable(metric: HealthMetric): void {
     if (source.isLocked) throw new Error('Protected health data is inaccessible');
     if (!source.grantedMetrics.includes(metric)) throw new Error(`No permission for ${metric}`);

@@ -1,5 +1,4 @@
 import type { JournalDependencies, PdfPrinter, PhotoLibrary } from '@/lib/interfaces/journal';
-import type { FakeContext } from './context';
 
 export interface JournalFakes extends JournalDependencies {
   photoLibrary: PhotoLibrary & {
@@ -9,7 +8,7 @@ export interface JournalFakes extends JournalDependencies {
   pdfPrinter: PdfPrinter & { lastHtml: string | null };
 }
 
-export function createJournalFakes(_context: FakeContext): JournalFakes {
+export function createJournalFakes(): JournalFakes {
   const photoLibrary: JournalFakes['photoLibrary'] = {
     nextPhotos: [],
     async pickPhotos(maximumCount) {

@@ -77,7 +77,7 @@ export function createFakeLocationSource(
     requestPermission: async () => source.setAccess({ permission: source.permissionAnswer }),
     async requestPosition() {
       if (!hasAccess()) return null;
-      reportPosition(null);
+      if (isRunning) reportPosition(null);
       return movement.position;
     },
     async resumeTracking() {

@@ -40,12 +40,12 @@ export function createPhoneDependencies(t: TFunction): Dependencies {
     shell: appShell,
     uiPlatform,
     MapView: mapKey ? GoogleMapView : null,
-    ...createEditingAdapters(t),
+    ...createEditingAdapters(),
     ...createExplorerAdapters(),
-    ...createHealthAdapters(t),
-    ...createJournalAdapters(t),
-    ...createCalendarAdapters(t),
-    ...createWidgetsAdapters(t),
-    ...createStorageAdapters(t),
+    ...createHealthAdapters(),
+    ...createJournalAdapters(),
+    ...createCalendarAdapters(),
+    ...createWidgetsAdapters(),
+    ...createStorageAdapters(),
   };
 }

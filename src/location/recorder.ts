@@ -19,7 +19,7 @@ import {
 import type { CommandOutcome, ShortcutCommand } from '@/lib/shortcuts/commands';
 import { discardFutureHistory } from './discard-future';
 import { drainQueue } from './drain-queue';
-import { commitDetection, runDetection } from './run-detection';
+import { commitDetection, pruneExpiredSamples, runDetection } from './run-detection';
 import { applyCommand, applyQueuedCommands } from './shortcuts/apply-commands';
 
 export interface Recorder {
@@ -137,6 +137,7 @@ async function recordQueuedSamples(
   const recordedUntil = isRecording(status) || wasRecording ? now : 0;
   progress = await runDetection(database, clock, progress, recordedUntil);
   if (!isRecording(status)) await interruptDetection(database, clock, progress, recordedUntil);
+  await pruneExpiredSamples(database, now, progress);
   return status;
 }
 

@@ -54,6 +54,15 @@ export async function runDetectionThrough(
   await runDetection(database, clock, await getDetectorProgress(database), time, time);
 }
 
+/** Deletes the samples that the detector has read once they are past their retention. */
+export async function pruneExpiredSamples(
+  database: Database,
+  now: number,
+  { lastSampleId }: DetectorProgress,
+): Promise<void> {
+  await pruneSamples(database, now - SAMPLE_RETENTION_MS, lastSampleId);
+}
+
 /** Stores the events and the state that produced them in one transaction. */
 export async function commitDetection(
   database: Database,
@@ -67,7 +76,6 @@ export async function commitDetection(
     async transaction => {
       await writeDetectionEvents(transaction, events, clock.getTimeZone());
       await saveDetectorProgress(transaction, { state, lastSampleId });
-      await pruneSamples(transaction, clock.getTime() - SAMPLE_RETENTION_MS, lastSampleId);
     },
     { isSilent: !isVisibleChange },
   );

@@ -148,6 +148,15 @@ describe('interruptions', () => {
     expect(recorder.phone.locationSource.isRunning()).toBe(false);
   });
 
+  it('prunes samples while paused', async () => {
+    const recorder = await startOpenVisit();
+    await recorder.setPaused(true);
+
+    await recorder.advanceTo(`${31 * 24}:00`);
+
+    expect(await recorder.database.select().from(locationSamples)).toEqual([]);
+  });
+
   it('starts a new visit after a pause', async () => {
     const recorder = await startOpenVisit();
     await recorder.setPaused(true);

@@ -18,7 +18,7 @@ import { loadBuckets, loadPeriodTrend, loadTrend } from '@/services/insights/loa
 import { addPlace, addVisit } from '../support/history';
 import { openTestDatabase } from '../support/phone';
 import { parseTime } from '../support/samples';
-import { addTag, addTrip, tagVisit } from './library/fixtures';
+import { addTag, addTrip, tagVisit } from '../support/labels';
 
 const CONTEXT = {
   target: { metric: 'activity', id: DEFAULT_ACTIVITY_ID },

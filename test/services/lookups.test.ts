@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { getPlace } from '@/db/repositories/places';
 import { updateSettings } from '@/db/repositories/settings';
 import { listVisits } from '@/db/repositories/visits';
-import { places } from '@/db/schema';
+import { places, visits } from '@/db/schema';
 import { HOUR_MS, SECOND_MS } from '@/lib/time/durations';
 import { createLookups } from '@/services/lookups/lookups';
 import { FAKE_ADDRESS } from '../../dev/fakes/lookups';
@@ -130,6 +130,16 @@ it('keeps a name that the user typed while the geocoder was answering', async ()
     name: 'Gran’s',
     city: FAKE_ADDRESS.city,
   });
+});
+
+it('does not look up a place whose only visit was deleted', async () => {
+  const { database, lookups, advanceClock, reverseGeocode } = await createPendingVisit();
+  await database.update(visits).set({ deleted: true });
+
+  lookups.start();
+  await advanceClock(0);
+
+  expect(reverseGeocode).not.toHaveBeenCalled();
 });
 
 it('sends nothing when both look-ups are switched off', async () => {

@@ -1,7 +1,6 @@
-import type { TFunction } from 'i18next';
 import type { CalendarDependencies } from '@/lib/interfaces/calendar';
 import { calendarSink } from './calendar-sink';
 
-export function createCalendarAdapters(_t: TFunction): CalendarDependencies {
+export function createCalendarAdapters(): CalendarDependencies {
   return { calendarSink };
 }

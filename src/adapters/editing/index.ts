@@ -1,8 +1,7 @@
-import type { TFunction } from 'i18next';
 import { Platform } from 'react-native';
 import type { EditingDependencies } from '@/lib/interfaces/editing';
 import { DialogPicker, InlinePicker } from './date-time-pickers';
 
-export function createEditingAdapters(_t: TFunction): EditingDependencies {
+export function createEditingAdapters(): EditingDependencies {
   return { DateTimePicker: Platform.OS === 'android' ? DialogPicker : InlinePicker };
 }

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { Platform } from 'react-native';
 import type { StorageDependencies } from '@/lib/interfaces/storage';
 import { ANDROID_SNAPSHOT_LIMIT_BYTES } from '@/lib/storage/limits';
@@ -9,7 +8,7 @@ import { documentPicker } from './document-picker';
 import { fileSystem } from './file-system';
 import { shareSheet } from './share-sheet';
 
-export function createStorageAdapters(_t: TFunction): StorageDependencies {
+export function createStorageAdapters(): StorageDependencies {
   const isIos = Platform.OS === 'ios';
   return {
     fileSystem,

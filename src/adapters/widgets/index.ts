@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { Platform } from 'react-native';
 import type { WidgetsDependencies } from '@/lib/interfaces/widgets';
 import NativeRoamleafSystem from '../specs/NativeRoamleafSystem';
@@ -7,7 +6,7 @@ import { createCommandQueue } from './command-queue';
 import { createIosWidgetHost } from './ios-widget-host';
 import { androidLinkSource, createIosLinkSource } from './link-sources';
 
-export function createWidgetsAdapters(_t: TFunction): WidgetsDependencies {
+export function createWidgetsAdapters(): WidgetsDependencies {
   const commandQueue = createCommandQueue(NativeRoamleafSystem);
   return Platform.OS === 'ios'
     ? {

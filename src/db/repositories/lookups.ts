@@ -24,6 +24,8 @@ export function findPendingPlace(
 ): Promise<PendingLookup | undefined> {
   const isInRange =
     range && sql`${places.id} in (select place_id from visits where ${isVisitAround(range)})`;
+  // The position of a deleted visit must not leave the phone.
+  const isVisited = sql`exists (select 1 from visits where place_id = places.id and deleted = 0)`;
   return database
     .select({
       id: places.id,
@@ -32,7 +34,7 @@ export function findPendingPlace(
       attemptCount: places.lookupAttemptCount,
     })
     .from(places)
-    .where(and(sql`${places.lookupStatus} = 'pending'`, isInRange))
+    .where(and(sql`${places.lookupStatus} = 'pending'`, isVisited, isInRange))
     .orderBy(places.lookupAttemptCount, desc(places.createdAt))
     .limit(1)
     .get();

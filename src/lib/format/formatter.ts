@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Coordinate } from '@/lib/geo/coordinate';
 import type { DeviceLocale } from '@/lib/interfaces/device';
+import { memoize } from '@/lib/memoize';
 import { type DayKey, getWallMidnight, toWallTime } from '@/lib/time/days';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time/durations';
 import { getFirstWeekday } from './first-weekday';
@@ -124,14 +125,4 @@ export function createFormatter(locale: DeviceLocale, t: TFunction): Formatter {
 
 function formatCoordinate({ lat, lon }: Coordinate): string {
   return `(${lat.toFixed(4)}, ${lon.toFixed(4)})`;
-}
-
-/** Constructing an `Intl` format takes milliseconds on Hermes, so each is built once. */
-function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>();
-  return key => {
-    const value = values.get(key) ?? createValue(key);
-    values.set(key, value);
-    return value;
-  };
 }

@@ -28,7 +28,7 @@ export interface LocationSource {
   getAccess(): Promise<LocationAccess>;
   /** Shows the system prompts that lead to "Always". `getAccess` then has the answer. */
   requestPermission(): Promise<void>;
-  /** Takes one fix, which is also queued. Null when none can be had. */
+  /** Takes one fix, which is also queued while the source runs. Null when none can be had. */
   requestPosition(): Promise<Coordinate | null>;
   /** Switches to the moving state after the motion detector missed a departure. */
   resumeTracking(): Promise<void>;

@@ -1,6 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 import findTimeZone from '@photostructure/tz-lookup';
 import { type Coordinate, offsetCoordinate } from '@/lib/geo/coordinate';
+import { memoize } from '@/lib/memoize';
 
 /** The bundled zone map is only this accurate at borders. */
 const BORDER_TOLERANCE_M = 15_000;
@@ -11,9 +12,22 @@ const PROBE_DIRECTIONS = [
   [0, -1],
 ] as const;
 
-/** Minutes east of UTC. Slow on Hermes: never call it per row of a long list. */
+const isSupportedTimeZone = memoize((timeZone: string): boolean => {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+});
+
+/**
+ * Minutes east of UTC. An older phone may not know a renamed zone, such as Europe/Kyiv; its own
+ * offset is then the best estimate. Slow on Hermes: never call it per row of a long list.
+ */
 export function getUtcOffsetMin(timeZone: string, time: number): number {
-  return tzOffset(timeZone, new Date(time));
+  const date = new Date(time);
+  return isSupportedTimeZone(timeZone) ? tzOffset(timeZone, date) : -date.getTimezoneOffset();
 }
 
 /**

@@ -1,0 +1,9 @@
+/** Computes the value for each key once. Constructing an `Intl` format takes milliseconds on Hermes. */
+export function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
+  const values = new Map<Key, Value>();
+  return key => {
+    const value = values.get(key) ?? createValue(key);
+    values.set(key, value);
+    return value;
+  };
+}
