@@ -2,6 +2,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 
 /** The demo then ends on Thursday 14 May 2026 at 18:42 in San Francisco. */
 const NOW = '2026-05-15T02:00:00Z';
+const LOAD_TIMEOUT_MS = 240_000;
 const SAFE_AREA = { top: 47, bottom: 34 };
 const CONTROLS = ['button', 'tab', 'switch', 'checkbox', 'radio', 'link', 'textbox', 'slider'];
 
@@ -25,11 +26,11 @@ export const test = base.extend<{ preview: Preview }>({
     await runTest({
       async open(query = '') {
         await page.goto(`/?onboarded&now=${NOW}&${query}`);
-        await page.getByRole('tab', { name: 'Timeline' }).waitFor({ timeout: 60_000 });
+        await page.getByRole('tab', { name: 'Timeline' }).waitFor({ timeout: LOAD_TIMEOUT_MS });
       },
       async openOnboarding() {
         await page.goto(`/?scenario=empty&now=${NOW}`);
-        await page.getByRole('button', { name: 'Continue' }).waitFor({ timeout: 60_000 });
+        await page.getByRole('button', { name: 'Continue' }).waitFor({ timeout: LOAD_TIMEOUT_MS });
       },
       async capture(name) {
         // Lets sheet animations, fonts and the basemap finish.

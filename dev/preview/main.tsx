@@ -3,13 +3,13 @@ import '@infolektuell/noto-color-emoji/index.css';
 import '../../global.css';
 import './preview.css';
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
 import { createI18n } from '@/locales/create-i18n';
 import { createRuntime, type Runtime } from '@/runtime/runtime';
 import { App } from '../../App';
 import type { FakeDependencies } from '../fakes/dependencies';
 import { ControlPanel } from './ControlPanel';
 import { createPreviewPhone } from './create-phone';
+import { imitatePhone } from './phone-behavior';
 
 declare global {
   interface Window {
@@ -18,9 +18,7 @@ declare global {
   }
 }
 
-// The bottom sheet calls this method, which react-native-web has only under its former name.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
-
+imitatePhone();
 const phone = await createPreviewPhone(new URLSearchParams(location.search));
 const runtime = createRuntime(phone, createI18n());
 window.preview = { phone, runtime };

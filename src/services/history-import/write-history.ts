@@ -1,6 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Queryable } from '@/db/database';
-import { insertRows } from '@/db/insert-rows';
+import { insertNewRows } from '@/db/repositories/records';
 import { coverCells } from '@/db/repositories/covered-cells';
 import { calendarChanges, tags, tripCells, trips, visits } from '@/db/schema';
 import type { YieldIfDue } from '@/lib/async/time-slicer';
@@ -95,7 +95,7 @@ async function writeVisits(
         source: 'auto',
       });
     }
-    await insertRows(database, visits, rows);
+    await insertNewRows(database, visits, rows);
     // With calendar sync on, a trigger has queued an event for each visit. An import adds none.
     const visitIds = batch.map(visit => visit.id);
     await database.delete(calendarChanges).where(inArray(calendarChanges.visitId, visitIds));
@@ -125,9 +125,9 @@ async function writeTrips(context: WriteContext, importedTrips: ImportedTrip[]):
         context.markCell(cellId, trip.start);
       }
     }
-    await insertRows(database, trips, rows);
+    await insertNewRows(database, trips, rows);
     await yieldIfDue();
-    await insertRows(database, tripCells, cellRows);
+    await insertNewRows(database, tripCells, cellRows);
     context.onBatchWritten(batch.length);
   }
 }
