@@ -38,7 +38,7 @@ test('widgets', async ({ page, preview }) => {
       );
     });
   });
-  await click(page, /^Edit Choose again/);
+  await click(page, /^Edit Deleted/);
   await preview.capture('widgets-deleted-target');
   await click(page, 'Back');
   await click(page, /^Edit Train/);

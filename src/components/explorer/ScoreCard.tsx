@@ -25,7 +25,7 @@ export function ScoreCard({ coverage }: { coverage: Coverage }): ReactElement {
   const score = formatter.formatNumber(summary.score);
   const reach = [
     t('explorer.countryCount', { count: summary.countryCount }),
-    summary.cellCount > 0 && t('explorer.about', { area: summary.area }),
+    summary.cellCount > 0 && summary.area,
   ]
     .filter(Boolean)
     .join(' · ');

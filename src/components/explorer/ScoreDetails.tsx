@@ -34,13 +34,13 @@ export function ScoreDetails({ summary }: { summary: ScoreSummary }): ReactEleme
   return (
     <>
       <StatsCard stats={stats} />
-      <ListGroup title={t('explorer.details.howTitle')} footer={t('explorer.details.privacy')}>
+      <ListGroup
+        title={t('explorer.details.howTitle')}
+        footer={`${t('explorer.details.groundHint', { size: formatter.formatDistance(CELL_SIZE_M) })} ${t('explorer.details.privacy')}`}
+      >
         <ListRow
           leading={<IconTile icon={Grid2x2} color={PALETTE.green} />}
           title={t('explorer.details.ground')}
-          subtitle={t('explorer.details.groundHint', {
-            size: formatter.formatDistance(CELL_SIZE_M),
-          })}
           value={formatter.formatNumber(getGroundPoints(summary.cellCount))}
         />
         <ListRow

@@ -61,14 +61,15 @@ export async function getCoverage(database: Queryable): Promise<Coverage> {
 export async function listCountryStays(database: Queryable, now: number): Promise<CountryStay[]> {
   const rows = await database.values<[string, number, number]>(sql`
     with stays as (
-      select country_code, start_at,
+      select country_code, min(start_at) as start_at,
         cast((start_at + start_offset_min * ${MINUTE_MS}) / ${DAY_MS} as integer) as first_day,
-        cast((coalesce(end_at, ${now}) - 1 + coalesce(end_offset_min, start_offset_min) * ${MINUTE_MS}) / ${DAY_MS} as integer) as last_day
+        max(cast((coalesce(end_at, ${now}) - 1 + coalesce(end_offset_min, start_offset_min) * ${MINUTE_MS}) / ${DAY_MS} as integer)) as last_day
       from visits join places on places.id = place_id
       where deleted = 0 and country_code is not null
+      group by first_day, country_code
     ), new_days as (
       select country_code, start_at, first_day,
-        last_day - max(first_day - 1, lag(last_day, 1, 0) over (partition by country_code order by start_at)) as day_count
+        last_day - max(first_day - 1, lag(last_day, 1, 0) over (partition by country_code order by first_day)) as day_count
       from stays
     )
     select country_code, min(first_day), sum(max(0, day_count)) from new_days group by country_code order by min(start_at)`);

@@ -16,7 +16,7 @@ type Heading = Pick<WidgetFace, 'symbol' | 'color' | 'title' | 'url'>;
 
 const BAR_LABEL_STYLES = {
   day: 'weekdayNarrow',
-  week: 'dayMonthNumeric',
+  week: 'dayOfMonth',
   month: 'monthShort',
 } as const;
 
