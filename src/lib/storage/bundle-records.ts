@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { AUTOMATIC_TRANSPORTS } from '@/lib/detection/transport';
 import { decodePath } from '@/lib/geo/path';
 import { TAG_KINDS } from '@/lib/labels/tags';
-import { getUtcOffsetMin } from '@/lib/time/time-zone';
+import { isSupportedTimeZone } from '@/lib/time/time-zone';
 import { WEATHER_CONDITIONS } from '@/lib/weather/conditions';
 
 // The records of bundle format version 1; docs/data-formats.md describes them. A field that is
@@ -42,7 +42,7 @@ export const RECORD_SCHEMAS = {
     region: z.string().nullable(),
     city: z.string().nullable(),
     geoRef: z.string().nullable(),
-    timeZone: z.string().refine(isTimeZone),
+    timeZone: z.string().refine(isSupportedTimeZone),
     cellId: id,
     defaultActivityId: id.nullable(),
     lastChosenAt: instant.nullable(),
@@ -142,10 +142,6 @@ export type RecordKind = keyof typeof RECORD_SCHEMAS;
 export type BundleRecords = { [Kind in RecordKind]: z.infer<(typeof RECORD_SCHEMAS)[Kind]>[] };
 
 export const RECORD_KINDS = Object.keys(RECORD_SCHEMAS) as RecordKind[];
-
-function isTimeZone(timeZone: string): boolean {
-  return !Number.isNaN(getUtcOffsetMin(timeZone, 0));
-}
 
 function isEncodedPath(pathJson: string): boolean {
   try {

@@ -12,7 +12,7 @@ const PROBE_DIRECTIONS = [
   [0, -1],
 ] as const;
 
-const isSupportedTimeZone = memoize((timeZone: string): boolean => {
+export const isSupportedTimeZone = memoize((timeZone: string): boolean => {
   try {
     new Intl.DateTimeFormat('en-US', { timeZone });
     return true;
@@ -40,7 +40,7 @@ export function resolveTimeZone(
   time: number,
 ): string {
   const mappedZone = findTimeZone(coordinate.lat, coordinate.lon);
-  if (mappedZone === deviceTimeZone) return mappedZone;
+  if (mappedZone === deviceTimeZone || !isSupportedTimeZone(mappedZone)) return deviceTimeZone;
   const deviceOffsetMin = getUtcOffsetMin(deviceTimeZone, time);
   const nearbyZones = PROBE_DIRECTIONS.map(([east, north]) => {
     const probe = offsetCoordinate(
@@ -51,5 +51,8 @@ export function resolveTimeZone(
     return findTimeZone(Math.max(-90, Math.min(90, probe.lat)), probe.lon);
   });
   const matchesDevice = (zone: string): boolean => getUtcOffsetMin(zone, time) === deviceOffsetMin;
-  return [...new Set([mappedZone, ...nearbyZones])].find(matchesDevice) ?? mappedZone;
+  return (
+    [...new Set([mappedZone, ...nearbyZones])].filter(isSupportedTimeZone).find(matchesDevice) ??
+    mappedZone
+  );
 }
