@@ -22,6 +22,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['./test/setup.js'],
   testTimeout: 180_000,
+  // Also keeps tests in worker processes on a small machine, so a pending UI timer cannot delay the exit.
+  workerIdleMemoryLimit: '2GB',
   transform: { '^.+\\.mjs$': 'babel-jest' },
   // Same entry points as Metro. Worklets in the CommonJS builds capture the whole react-native namespace.
   moduleNameMapper: {

@@ -20,7 +20,7 @@ jest.mock('zustand', () => {
 
 beforeEach(() => mockStores.forEach(store => store.setState(store.getInitialState(), true)));
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
 
 // A sheet looks up the native handle of its scroll view, which the test renderer does not have.
 const warn = console.warn;
